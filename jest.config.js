@@ -1,0 +1,40 @@
+const expoPreset = require("jest-expo/jest-preset");
+const { withTypescriptMapping } = require("jest-expo/src/preset/withTypescriptMapping");
+
+// Packages that ship only ES modules or untranspiled source.
+const TRANSFORMED_PACKAGES = [
+	"@10play",
+	"@gorhom",
+	"cookie",
+	"double-metaphone",
+	"get-port",
+	"open-dyslexic",
+];
+const [expoIgnorePattern, ...otherIgnorePatterns] = expoPreset.transformIgnorePatterns;
+const commonOptions = {
+	transformIgnorePatterns: [
+		expoIgnorePattern.replace("(?!(", `(?!(${TRANSFORMED_PACKAGES.join("|")}|`),
+		...otherIgnorePatterns,
+	],
+};
+
+module.exports = {
+	testTimeout: 60_000,
+	workerIdleMemoryLimit: "1500MB",
+	projects: [
+		// withTypescriptMapping reads the "@/" import prefix from tsconfig.json, as the Expo preset does.
+		withTypescriptMapping({
+			...commonOptions,
+			displayName: "logic",
+			testMatch: ["<rootDir>/**/*.test.ts"],
+			testPathIgnorePatterns: ["/node_modules/", "<rootDir>/server/"],
+		}),
+		{
+			...commonOptions,
+			displayName: "screens",
+			preset: "jest-expo",
+			testMatch: ["<rootDir>/**/*.test.tsx"],
+			setupFiles: ["<rootDir>/test/setupNativeLibraries.js"],
+		},
+	],
+};
