@@ -1,0 +1,46 @@
+/**
+ * The ProseMirror JSON stored in `documents.body`. Attributes by node type:
+ * - paragraph: `textAlign` ("left", "center", "right", "justify" or null)
+ * - heading: `level` (1 to 3) and `textAlign`
+ * - orderedList: `start` (first number) and `type` ("1", "a", "A", "i", "I" or null)
+ * - tableCell, tableHeader: `colspan` and `rowspan`
+ * - picture (inline atom): `pictureId`
+ * - voiceNote (inline atom): `voiceNoteId`
+ */
+export interface RichTextNode {
+	type: RichTextNodeType;
+	attrs?: RichTextAttributes;
+	content?: RichTextNode[];
+	marks?: { type: RichTextMarkType }[];
+	text?: string;
+}
+
+export type RichTextNodeType =
+	| "doc"
+	| "paragraph"
+	| "heading"
+	| "bulletList"
+	| "orderedList"
+	| "listItem"
+	| "table"
+	| "tableRow"
+	| "tableCell"
+	| "tableHeader"
+	| "text"
+	| "hardBreak"
+	| "picture"
+	| "voiceNote";
+
+export type RichTextMarkType =
+	"bold" | "italic" | "underline" | "strike" | "highlight" | "superscript" | "subscript";
+
+export interface RichTextAttributes {
+	textAlign?: "left" | "center" | "right" | "justify" | null;
+	level?: number;
+	start?: number;
+	type?: "1" | "a" | "A" | "i" | "I" | null;
+	colspan?: number;
+	rowspan?: number;
+	pictureId?: string;
+	voiceNoteId?: string;
+}

@@ -1,0 +1,4 @@
+export interface NetworkObserver {
+	/** Calls `listener` with the current state, then on each change. Returns the unsubscribe function. */
+	subscribe(listener: (isConnected: boolean) => void): () => void;
+}

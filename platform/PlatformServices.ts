@@ -1,0 +1,30 @@
+import type { BaseSQLiteDatabase } from "drizzle-orm/sqlite-core";
+import type { AssetReader } from "./AssetReader";
+import type { BackButton } from "./BackButton";
+import type { FileStore } from "./FileStore";
+import type { IncomingLinks } from "./IncomingLinks";
+import type { KeyboardObserver } from "./KeyboardObserver";
+import type { KeyValueStore } from "./KeyValueStore";
+import type { NetworkObserver } from "./NetworkObserver";
+import type { Printer } from "./Printer";
+import type { SpeechSynthesizer } from "./SpeechSynthesizer";
+
+/** Every device capability that the app uses. The entry point constructs it and passes it to `App`. */
+export interface PlatformServices {
+	/** Origin of the Penlight server, without a trailing slash. */
+	apiUrl: string;
+	/** The device's ISO 3166-1 alpha-2 region, such as "GB". */
+	regionCode: string | null;
+	/** Returns a random UUID. */
+	createId(): string;
+	assetReader: AssetReader;
+	backButton: BackButton;
+	database: BaseSQLiteDatabase<"sync", unknown>;
+	fileStore: FileStore;
+	incomingLinks: IncomingLinks;
+	keyboard: KeyboardObserver;
+	keyValueStore: KeyValueStore;
+	network: NetworkObserver;
+	printer: Printer;
+	speechSynthesizer: SpeechSynthesizer;
+}
