@@ -1,0 +1,29 @@
+import type { NavigatorScreenParams } from "@react-navigation/native";
+import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+
+export type TabRoutes = {
+	Library: undefined;
+	Resources: undefined;
+	Settings: undefined;
+};
+
+/** An item route without its ID creates a new item, which is kept only once it has content. */
+export type RootRoutes = {
+	Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+	/** `vocabBarId` opens that bar with the document, and `worksheetId` attaches that worksheet. */
+	Document: { documentId?: string; vocabBarId?: string; worksheetId?: string };
+	VocabBarEditor: { barId?: string };
+	Workspace: { workspaceId?: string };
+	Reader: { worksheetId: string };
+	FontSettings: undefined;
+	ColourSettings: undefined;
+	About: undefined;
+};
+
+export type ScreenProps<Name extends keyof RootRoutes> = NativeStackScreenProps<RootRoutes, Name>;
+
+declare global {
+	namespace ReactNavigation {
+		interface RootParamList extends RootRoutes {}
+	}
+}

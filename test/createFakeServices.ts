@@ -1,0 +1,27 @@
+import { createFakeStorage } from "./createFakeStorage";
+import {
+	FakeBackButton,
+	FakeIncomingLinks,
+	FakeKeyboardObserver,
+	FakeNetworkObserver,
+} from "./fakes/deviceObservers";
+import { FakePrinter } from "./fakes/FakePrinter";
+import { FakeSpeechSynthesizer } from "./fakes/FakeSpeechSynthesizer";
+
+/** A complete PlatformServices value. Rendering the app twice with the same value simulates a restart. */
+export async function createFakeServices(overrides = {}) {
+	return {
+		...(await createFakeStorage()),
+		// A test that makes requests passes the address of a server that it started.
+		apiUrl: "unconfigured:",
+		regionCode: "GB",
+		assetReader: { readBytes: async () => new Uint8Array() },
+		backButton: new FakeBackButton(),
+		incomingLinks: new FakeIncomingLinks(),
+		keyboard: new FakeKeyboardObserver(),
+		network: new FakeNetworkObserver(),
+		printer: new FakePrinter(),
+		speechSynthesizer: new FakeSpeechSynthesizer(),
+		...overrides,
+	};
+}
