@@ -1,0 +1,22 @@
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import type { ReactElement } from "react";
+import { useReducedMotion } from "react-native-reanimated";
+import { AboutScreen } from "@/features/settings/screens/AboutScreen";
+import { ColourSettingsScreen } from "@/features/settings/screens/ColourSettingsScreen";
+import { FontSettingsScreen } from "@/features/settings/screens/FontSettingsScreen";
+import type { RootRoutes } from "@/shared/navigation/routes";
+import { TabNavigator } from "./TabNavigator";
+
+const Stack = createNativeStackNavigator<RootRoutes>();
+
+export function RootNavigator(): ReactElement {
+	const isMotionReduced = useReducedMotion();
+	return (
+		<Stack.Navigator screenOptions={{ headerShown: false, animation: isMotionReduced ? "none" : "default" }}>
+			<Stack.Screen name="Tabs" component={TabNavigator} />
+			<Stack.Screen name="FontSettings" component={FontSettingsScreen} />
+			<Stack.Screen name="ColourSettings" component={ColourSettingsScreen} />
+			<Stack.Screen name="About" component={AboutScreen} />
+		</Stack.Navigator>
+	);
+}

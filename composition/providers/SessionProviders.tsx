@@ -1,0 +1,46 @@
+import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
+import { type PropsWithChildren, type ReactElement, useState } from "react";
+import { AudioFocus } from "@/shared/audio/AudioFocus";
+import { AudioFocusContext } from "@/shared/audio/AudioFocusContext";
+import { ProfileProvider } from "@/shared/profiles/ProfileProvider";
+import { SpeechProvider } from "@/shared/speech/SpeechProvider";
+import { ConfirmationHost } from "@/ui/molecules/ConfirmationHost";
+import { SheetHost } from "@/ui/molecules/SheetHost";
+import { ToastHost } from "@/ui/molecules/ToastHost";
+import { DatabaseGate } from "./DatabaseGate";
+import { ThemedNavigationContainer } from "./ThemedNavigationContainer";
+
+/** A failed request shows its screen's Retry state at once, online or not. */
+function createQueryClient(): QueryClient {
+	return new QueryClient({
+		defaultOptions: {
+			queries: { retry: false, networkMode: "always" },
+			mutations: { networkMode: "always" },
+		},
+	});
+}
+
+/** Sheets render inside `SheetHost`, so every context that they read is provided above it. */
+export function SessionProviders({ children }: PropsWithChildren): ReactElement {
+	const [audioFocus] = useState(() => new AudioFocus());
+	const [queryClient] = useState(createQueryClient);
+	return (
+		<DatabaseGate>
+			<QueryClientProvider client={queryClient}>
+				<AudioFocusContext value={audioFocus}>
+					<ProfileProvider>
+						<SpeechProvider>
+							<ThemedNavigationContainer>
+								<SheetHost>
+									{children}
+									<ConfirmationHost />
+								</SheetHost>
+								<ToastHost />
+							</ThemedNavigationContainer>
+						</SpeechProvider>
+					</ProfileProvider>
+				</AudioFocusContext>
+			</QueryClientProvider>
+		</DatabaseGate>
+	);
+}

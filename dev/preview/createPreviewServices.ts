@@ -1,0 +1,31 @@
+import type { PlatformServices } from "@/platform/PlatformServices";
+import { previewOptions } from "./previewOptions";
+import { assetReader } from "./services/assetReader";
+import { createBackButton } from "./services/backButton";
+import { openDatabase } from "./services/database";
+import { fileStore } from "./services/fileStore";
+import { incomingLinks } from "./services/incomingLinks";
+import { createKeyboardObserver } from "./services/keyboardObserver";
+import { keyValueStore } from "./services/keyValueStore";
+import { networkObserver } from "./services/networkObserver";
+import { printer } from "./services/printer";
+import { createSpeechSynthesizer } from "./services/speechSynthesizer";
+
+/** Browser stand-ins for the phone's capabilities. They persist across a reload, so a reload tests a restart. */
+export async function createPreviewServices(): Promise<PlatformServices> {
+	return {
+		apiUrl: previewOptions.apiUrl,
+		regionCode: new Intl.Locale(navigator.language).region ?? null,
+		createId: () => crypto.randomUUID(),
+		assetReader,
+		backButton: createBackButton(),
+		database: await openDatabase(),
+		fileStore,
+		incomingLinks,
+		keyboard: createKeyboardObserver(),
+		keyValueStore,
+		network: networkObserver,
+		printer,
+		speechSynthesizer: createSpeechSynthesizer(),
+	};
+}

@@ -1,0 +1,12 @@
+import { DEV_PORTS } from "../ports";
+
+const parameters = new URLSearchParams(location.search);
+
+/** The preview's query parameters. */
+export const previewOptions = {
+	apiUrl: parameters.get("api") ?? `http://localhost:${DEV_PORTS.api}`,
+	pdfRendererUrl: parameters.get("pdfRenderer") ?? `http://localhost:${DEV_PORTS.pdfRenderer}`,
+	/** The link that "launched" the app. */
+	initialLink: parameters.get("link"),
+	hasSimulatedKeyboard: parameters.get("keyboard") === "1",
+};

@@ -1,0 +1,7 @@
+import { StyleSheet } from "react-native";
+import { SPACING } from "@/ui/tokens/layout";
+
+export const styles = StyleSheet.create({
+	list: { flexGrow: 1, gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+	listHeader: { gap: SPACING.md, paddingBottom: SPACING.xs },
+});

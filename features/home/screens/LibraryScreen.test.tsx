@@ -1,0 +1,63 @@
+import { screen, userEvent } from "@testing-library/react-native";
+import { createFakeServices } from "@/test/createFakeServices";
+import { renderScreen } from "@/test/renderScreen";
+import { seedDocument, seedVocabBar } from "@/test/seedRecords";
+import { LibraryScreen } from "./LibraryScreen";
+
+beforeEach(async () => {
+	const services = await createFakeServices();
+	seedDocument(services, { title: "Macbeth essay", text: "Ambition drives him.", updatedAt: 2 });
+	seedVocabBar(services, { title: "Volcanoes", updatedAt: 1 });
+	await renderScreen(services, () => <LibraryScreen />);
+});
+
+function getListedTitles() {
+	return screen
+		.queryAllByRole("button", { name: /^Options for / })
+		.map((button) => button.props.accessibilityLabel.replace("Options for ", ""));
+}
+
+async function pressButtons(...names) {
+	for (const name of names) await userEvent.press(await screen.findByRole("button", { name }));
+}
+
+describe("LibraryScreen", () => {
+	it("filters by type", async () => {
+		await userEvent.press(screen.getByRole("radio", { name: "Bars" }));
+		expect(getListedTitles()).toEqual(["Volcanoes"]);
+	});
+
+	it("searches inside documents", async () => {
+		await pressButtons("Search");
+		await userEvent.paste(screen.getByLabelText("Search titles and words"), "ambition");
+		expect(getListedTitles()).toEqual(["Macbeth essay"]);
+	});
+
+	it("renames an item", async () => {
+		await pressButtons("Options for Volcanoes", "Rename");
+		await userEvent.paste(screen.getByLabelText("Name"), "  Eruptions ");
+		await pressButtons("Save");
+		expect(getListedTitles()).toEqual(["Eruptions", "Macbeth essay"]);
+	});
+
+	it("refuses a name over the limit", async () => {
+		await pressButtons("Options for Volcanoes", "Rename");
+		await userEvent.paste(screen.getByLabelText("Name"), "a".repeat(61));
+		expect(screen.getByText("That is too long. Use 60 letters or fewer.")).toBeOnTheScreen();
+	});
+
+	it("lists a duplicate first", async () => {
+		await pressButtons("Options for Volcanoes", "Duplicate");
+		expect(getListedTitles()).toEqual(["Volcanoes (copy)", "Macbeth essay", "Volcanoes"]);
+	});
+
+	it("deletes an item after confirmation", async () => {
+		await pressButtons("Options for Volcanoes", "Delete", "Delete");
+		expect(getListedTitles()).toEqual(["Macbeth essay"]);
+	});
+
+	it("keeps an item when deletion is cancelled", async () => {
+		await pressButtons("Options for Volcanoes", "Delete", "Cancel");
+		expect(getListedTitles()).toEqual(["Macbeth essay", "Volcanoes"]);
+	});
+});

@@ -1,0 +1,9 @@
+import { registerRootComponent } from "expo";
+import { preventAutoHideAsync } from "expo-splash-screen";
+import { createElement } from "react";
+import { App } from "@/composition/App";
+import { createNativeServices } from "@/platform/native/createNativeServices";
+
+void preventAutoHideAsync();
+const services = createNativeServices();
+registerRootComponent(() => createElement(App, { services }));
