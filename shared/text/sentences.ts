@@ -59,3 +59,11 @@ export function extractCompletedSentence(textBeforeCaret: string): TextSpan | nu
 		textBeforeCaret.endsWith("\n") && /[.…]$/.test(trimClosingMarks(sentence.text));
 	return sentence.isTerminated || isConfirmedByLineBreak ? sentence : null;
 }
+
+/** Decides whether a word written after `textBefore` begins a sentence. */
+export function isSentenceStart(textBefore: string): boolean {
+	const line = textBefore.slice(textBefore.lastIndexOf("\n") + 1);
+	const lastSentence = splitSentences(line).at(-1);
+	if (!lastSentence || lastSentence.isTerminated) return true;
+	return /[.)]$/.test(lastSentence.text) && LIST_MARKER_PATTERN.test(lastSentence.text.slice(0, -1));
+}
