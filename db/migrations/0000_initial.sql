@@ -5,6 +5,8 @@ CREATE TABLE `documents` (
 	`hasCustomTitle` integer DEFAULT false NOT NULL,
 	`format` text DEFAULT 'native' NOT NULL,
 	`sourceUri` text,
+	`sourceFormat` text,
+	`isSourceWritePending` integer DEFAULT false NOT NULL,
 	`worksheetId` text,
 	`examSessionId` text,
 	`vocabBarId` text,

@@ -20,6 +20,10 @@ export const documents = sqliteTable(
 			.default("native"),
 		/** The location that Save As last wrote. */
 		sourceUri: text(),
+		/** The format of the file at `sourceUri`. An Android content URI has no extension. */
+		sourceFormat: text({ enum: ["pdf", "docx"] }),
+		/** True from a Save until the file at `sourceUri` has been written. */
+		isSourceWritePending: integer({ mode: "boolean" }).notNull().default(false),
 		worksheetId: text().references(() => worksheets.id, { onDelete: "set null" }),
 		examSessionId: text(),
 		vocabBarId: text().references(() => vocabBars.id, { onDelete: "set null" }),
