@@ -117,6 +117,11 @@ export function getLibraryFileUrl(itemId: string): string {
 	return `/files/${encodeURIComponent(itemId)}.json`;
 }
 
+/** Returns the path of an item's page on the library's website. */
+export function getLibraryPagePath(itemId: string): string {
+	return `/items/${encodeURIComponent(itemId)}`;
+}
+
 export type AgeBand = (typeof AGE_BANDS)[number];
 export type LibraryItemType = (typeof LIBRARY_ITEM_TYPES)[number];
 export type LibraryItem = z.infer<typeof libraryItemSchema>;
