@@ -1,13 +1,19 @@
 import type { BaseSQLiteDatabase } from "drizzle-orm/sqlite-core";
 import type { AssetReader } from "./AssetReader";
+import type { AudioPlayer } from "./AudioPlayer";
+import type { AudioRecorder } from "./AudioRecorder";
 import type { BackButton } from "./BackButton";
 import type { FileStore } from "./FileStore";
+import type { Haptics } from "./Haptics";
+import type { ImagePicker } from "./ImagePicker";
 import type { IncomingLinks } from "./IncomingLinks";
 import type { KeyboardObserver } from "./KeyboardObserver";
 import type { KeyValueStore } from "./KeyValueStore";
 import type { NetworkObserver } from "./NetworkObserver";
 import type { Printer } from "./Printer";
+import type { SpeechRecognizer } from "./SpeechRecognizer";
 import type { SpeechSynthesizer } from "./SpeechSynthesizer";
+import type { SystemSettings } from "./SystemSettings";
 
 /** Every device capability that the app uses. The entry point constructs it and passes it to `App`. */
 export interface PlatformServices {
@@ -18,13 +24,19 @@ export interface PlatformServices {
 	/** Returns a random UUID. */
 	createId(): string;
 	assetReader: AssetReader;
+	audioPlayer: AudioPlayer;
+	audioRecorder: AudioRecorder;
 	backButton: BackButton;
 	database: BaseSQLiteDatabase<"sync", unknown>;
 	fileStore: FileStore;
+	haptics: Haptics;
+	imagePicker: ImagePicker;
 	incomingLinks: IncomingLinks;
 	keyboard: KeyboardObserver;
 	keyValueStore: KeyValueStore;
 	network: NetworkObserver;
 	printer: Printer;
+	speechRecognizer: SpeechRecognizer;
 	speechSynthesizer: SpeechSynthesizer;
+	systemSettings: SystemSettings;
 }

@@ -7,6 +7,14 @@ import {
 } from "./fakes/deviceObservers";
 import { FakePrinter } from "./fakes/FakePrinter";
 import { FakeSpeechSynthesizer } from "./fakes/FakeSpeechSynthesizer";
+import {
+	FakeAudioPlayer,
+	FakeAudioRecorder,
+	FakeHaptics,
+	FakeImagePicker,
+	FakeSpeechRecognizer,
+	FakeSystemSettings,
+} from "./fakes/mediaDevices";
 
 /** A complete PlatformServices value. Rendering the app twice with the same value simulates a restart. */
 export async function createFakeServices(overrides = {}) {
@@ -16,12 +24,18 @@ export async function createFakeServices(overrides = {}) {
 		apiUrl: "unconfigured:",
 		regionCode: "GB",
 		assetReader: { readBytes: async () => new Uint8Array() },
+		audioPlayer: new FakeAudioPlayer(),
+		audioRecorder: new FakeAudioRecorder(),
 		backButton: new FakeBackButton(),
+		haptics: new FakeHaptics(),
+		imagePicker: new FakeImagePicker(),
 		incomingLinks: new FakeIncomingLinks(),
 		keyboard: new FakeKeyboardObserver(),
 		network: new FakeNetworkObserver(),
 		printer: new FakePrinter(),
+		speechRecognizer: new FakeSpeechRecognizer(),
 		speechSynthesizer: new FakeSpeechSynthesizer(),
+		systemSettings: new FakeSystemSettings(),
 		...overrides,
 	};
 }

@@ -128,6 +128,7 @@ CREATE TABLE `cells` (
 	`kind` text NOT NULL,
 	`text` text,
 	`imagePath` text,
+	`imageAspectRatio` real,
 	`voiceNoteId` text,
 	`colour` text NOT NULL,
 	`order` integer NOT NULL,

@@ -27,6 +27,8 @@ export const cells = sqliteTable(
 		kind: text({ enum: ["text", "voice", "picture"] }).notNull(),
 		text: text(),
 		imagePath: text(),
+		/** The image's width divided by its height. */
+		imageAspectRatio: real(),
 		voiceNoteId: text(),
 		colour: text().notNull(),
 		/** Position among siblings in the outline. */

@@ -1,14 +1,19 @@
 import type { PlatformServices } from "@/platform/PlatformServices";
 import { previewOptions } from "./previewOptions";
 import { assetReader } from "./services/assetReader";
+import { audioPlayer } from "./services/audioPlayer";
+import { audioRecorder } from "./services/audioRecorder";
 import { createBackButton } from "./services/backButton";
 import { openDatabase } from "./services/database";
+import { haptics, systemSettings } from "./services/deviceFeedback";
 import { fileStore } from "./services/fileStore";
+import { imagePicker } from "./services/imagePicker";
 import { incomingLinks } from "./services/incomingLinks";
 import { createKeyboardObserver } from "./services/keyboardObserver";
 import { keyValueStore } from "./services/keyValueStore";
 import { networkObserver } from "./services/networkObserver";
 import { printer } from "./services/printer";
+import { createSpeechRecognizer } from "./services/speechRecognizer";
 import { createSpeechSynthesizer } from "./services/speechSynthesizer";
 
 /** Browser stand-ins for the phone's capabilities. They persist across a reload, so a reload tests a restart. */
@@ -18,14 +23,20 @@ export async function createPreviewServices(): Promise<PlatformServices> {
 		regionCode: new Intl.Locale(navigator.language).region ?? null,
 		createId: () => crypto.randomUUID(),
 		assetReader,
+		audioPlayer,
+		audioRecorder,
 		backButton: createBackButton(),
 		database: await openDatabase(),
 		fileStore,
+		haptics,
+		imagePicker,
 		incomingLinks,
 		keyboard: createKeyboardObserver(),
 		keyValueStore,
 		network: networkObserver,
 		printer,
+		speechRecognizer: createSpeechRecognizer(),
 		speechSynthesizer: createSpeechSynthesizer(),
+		systemSettings,
 	};
 }

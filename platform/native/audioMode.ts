@@ -11,3 +11,8 @@ export function setPlaybackAudioMode(): Promise<void> {
 		interruptionMode: "mixWithOthers",
 	});
 }
+
+/** Must precede `prepareToRecordAsync`. It pauses other apps' audio, so that a note does not record it. */
+export function setRecordingAudioMode(): Promise<void> {
+	return setAudioModeAsync({ playsInSilentMode: true, allowsRecording: true, interruptionMode: "doNotMix" });
+}

@@ -5,14 +5,20 @@ import { createMMKV } from "react-native-mmkv";
 import type { PlatformServices } from "../PlatformServices";
 import { resolveApiUrl } from "./apiUrl";
 import { assetReader } from "./assetReader";
+import { audioPlayer } from "./audioPlayer";
+import { audioRecorder } from "./audioRecorder";
 import { backButton } from "./backButton";
 import { openDatabase } from "./database";
 import { fileStore } from "./fileStore";
+import { haptics } from "./haptics";
+import { imagePicker } from "./imagePicker";
 import { incomingLinks } from "./incomingLinks";
 import { createKeyboardObserver } from "./keyboardObserver";
 import { createNetworkObserver } from "./networkObserver";
 import { printer } from "./printer";
+import { createSpeechRecognizer } from "./speechRecognizer";
 import { createSpeechSynthesizer } from "./speechSynthesizer";
+import { systemSettings } from "./systemSettings";
 
 export function createNativeServices(): PlatformServices {
 	return {
@@ -24,14 +30,20 @@ export function createNativeServices(): PlatformServices {
 		regionCode: getLocales()[0].regionCode,
 		createId: randomUUID,
 		assetReader,
+		audioPlayer,
+		audioRecorder,
 		backButton,
 		database: openDatabase(),
 		fileStore,
+		haptics,
+		imagePicker,
 		incomingLinks,
 		keyboard: createKeyboardObserver(),
 		keyValueStore: createMMKV(),
 		network: createNetworkObserver(),
 		printer,
+		speechRecognizer: createSpeechRecognizer(),
 		speechSynthesizer: createSpeechSynthesizer(),
+		systemSettings,
 	};
 }
