@@ -10,6 +10,7 @@ import type { IncomingLinks } from "./IncomingLinks";
 import type { KeyboardObserver } from "./KeyboardObserver";
 import type { KeyValueStore } from "./KeyValueStore";
 import type { NetworkObserver } from "./NetworkObserver";
+import type { PdfHost } from "./PdfHost";
 import type { Printer } from "./Printer";
 import type { SpeechRecognizer } from "./SpeechRecognizer";
 import type { SpeechSynthesizer } from "./SpeechSynthesizer";
@@ -35,6 +36,7 @@ export interface PlatformServices {
 	keyboard: KeyboardObserver;
 	keyValueStore: KeyValueStore;
 	network: NetworkObserver;
+	PdfHost: PdfHost;
 	printer: Printer;
 	speechRecognizer: SpeechRecognizer;
 	speechSynthesizer: SpeechSynthesizer;

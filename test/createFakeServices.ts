@@ -5,6 +5,7 @@ import {
 	FakeKeyboardObserver,
 	FakeNetworkObserver,
 } from "./fakes/deviceObservers";
+import { FakePdfPage } from "./fakes/FakePdfPage";
 import { FakePrinter } from "./fakes/FakePrinter";
 import { FakeSpeechSynthesizer } from "./fakes/FakeSpeechSynthesizer";
 import {
@@ -18,6 +19,7 @@ import {
 
 /** A complete PlatformServices value. Rendering the app twice with the same value simulates a restart. */
 export async function createFakeServices(overrides = {}) {
+	const pdfPage = new FakePdfPage();
 	return {
 		...(await createFakeStorage()),
 		// A test that makes requests passes the address of a server that it started.
@@ -32,6 +34,8 @@ export async function createFakeServices(overrides = {}) {
 		incomingLinks: new FakeIncomingLinks(),
 		keyboard: new FakeKeyboardObserver(),
 		network: new FakeNetworkObserver(),
+		pdfPage,
+		PdfHost: pdfPage.Host,
 		printer: new FakePrinter(),
 		speechRecognizer: new FakeSpeechRecognizer(),
 		speechSynthesizer: new FakeSpeechSynthesizer(),

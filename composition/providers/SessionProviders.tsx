@@ -2,6 +2,7 @@ import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
 import { type PropsWithChildren, type ReactElement, useState } from "react";
 import { AudioFocus } from "@/shared/audio/AudioFocus";
 import { AudioFocusContext } from "@/shared/audio/AudioFocusContext";
+import { PdfProcessorProvider } from "@/shared/pdf/PdfProcessorProvider";
 import { ProfileProvider } from "@/shared/profiles/ProfileProvider";
 import { SpeechProvider } from "@/shared/speech/SpeechProvider";
 import { ConfirmationHost } from "@/ui/molecules/ConfirmationHost";
@@ -26,21 +27,23 @@ export function SessionProviders({ children }: PropsWithChildren): ReactElement 
 	const [queryClient] = useState(createQueryClient);
 	return (
 		<DatabaseGate>
-			<QueryClientProvider client={queryClient}>
-				<AudioFocusContext value={audioFocus}>
-					<ProfileProvider>
-						<SpeechProvider>
-							<ThemedNavigationContainer>
-								<SheetHost>
-									{children}
-									<ConfirmationHost />
-								</SheetHost>
-								<ToastHost />
-							</ThemedNavigationContainer>
-						</SpeechProvider>
-					</ProfileProvider>
-				</AudioFocusContext>
-			</QueryClientProvider>
+			<PdfProcessorProvider>
+				<QueryClientProvider client={queryClient}>
+					<AudioFocusContext value={audioFocus}>
+						<ProfileProvider>
+							<SpeechProvider>
+								<ThemedNavigationContainer>
+									<SheetHost>
+										{children}
+										<ConfirmationHost />
+									</SheetHost>
+									<ToastHost />
+								</ThemedNavigationContainer>
+							</SpeechProvider>
+						</ProfileProvider>
+					</AudioFocusContext>
+				</QueryClientProvider>
+			</PdfProcessorProvider>
 		</DatabaseGate>
 	);
 }

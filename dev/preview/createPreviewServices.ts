@@ -12,6 +12,7 @@ import { incomingLinks } from "./services/incomingLinks";
 import { createKeyboardObserver } from "./services/keyboardObserver";
 import { keyValueStore } from "./services/keyValueStore";
 import { networkObserver } from "./services/networkObserver";
+import { PreviewPdfHost } from "./services/PreviewPdfHost";
 import { printer } from "./services/printer";
 import { createSpeechRecognizer } from "./services/speechRecognizer";
 import { createSpeechSynthesizer } from "./services/speechSynthesizer";
@@ -34,6 +35,7 @@ export async function createPreviewServices(): Promise<PlatformServices> {
 		keyboard: createKeyboardObserver(),
 		keyValueStore,
 		network: networkObserver,
+		PdfHost: PreviewPdfHost,
 		printer,
 		speechRecognizer: createSpeechRecognizer(),
 		speechSynthesizer: createSpeechSynthesizer(),

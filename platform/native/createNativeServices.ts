@@ -14,6 +14,7 @@ import { haptics } from "./haptics";
 import { imagePicker } from "./imagePicker";
 import { incomingLinks } from "./incomingLinks";
 import { createKeyboardObserver } from "./keyboardObserver";
+import { NativePdfHost } from "./NativePdfHost";
 import { createNetworkObserver } from "./networkObserver";
 import { printer } from "./printer";
 import { createSpeechRecognizer } from "./speechRecognizer";
@@ -41,6 +42,7 @@ export function createNativeServices(): PlatformServices {
 		keyboard: createKeyboardObserver(),
 		keyValueStore: createMMKV(),
 		network: createNetworkObserver(),
+		PdfHost: NativePdfHost,
 		printer,
 		speechRecognizer: createSpeechRecognizer(),
 		speechSynthesizer: createSpeechSynthesizer(),

@@ -1,0 +1,14 @@
+import { countWords } from "@/shared/text/words";
+import type { Paragraph } from "./pageContent";
+
+// These scripts put no spaces between words.
+const UNSPACED_SCRIPT_PATTERN = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Thai}]/u;
+
+/** False for a scanned page, which can still carry a stray word or a stamped header. */
+export function hasReadableText(paragraphs: Pick<Paragraph, "text" | "role">[]): boolean {
+	const text = paragraphs
+		.filter(({ role }) => role !== "marginal")
+		.map((paragraph) => paragraph.text)
+		.join(" ");
+	return countWords(text) > 1 || UNSPACED_SCRIPT_PATTERN.test(text);
+}
