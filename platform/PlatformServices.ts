@@ -3,6 +3,7 @@ import type { AssetReader } from "./AssetReader";
 import type { AudioPlayer } from "./AudioPlayer";
 import type { AudioRecorder } from "./AudioRecorder";
 import type { BackButton } from "./BackButton";
+import type { Cryptography } from "./Cryptography";
 import type { FileStore } from "./FileStore";
 import type { Haptics } from "./Haptics";
 import type { ImagePicker } from "./ImagePicker";
@@ -28,6 +29,7 @@ export interface PlatformServices {
 	audioPlayer: AudioPlayer;
 	audioRecorder: AudioRecorder;
 	backButton: BackButton;
+	cryptography: Cryptography;
 	database: BaseSQLiteDatabase<"sync", unknown>;
 	fileStore: FileStore;
 	haptics: Haptics;

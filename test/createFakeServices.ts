@@ -16,6 +16,7 @@ import {
 	FakeSpeechRecognizer,
 	FakeSystemSettings,
 } from "./fakes/mediaDevices";
+import { nodeCryptography } from "./fakes/nodeCryptography";
 
 /** A complete PlatformServices value. Rendering the app twice with the same value simulates a restart. */
 export async function createFakeServices(overrides = {}) {
@@ -31,6 +32,7 @@ export async function createFakeServices(overrides = {}) {
 		backButton: new FakeBackButton(),
 		haptics: new FakeHaptics(),
 		imagePicker: new FakeImagePicker(),
+		cryptography: nodeCryptography,
 		incomingLinks: new FakeIncomingLinks(),
 		keyboard: new FakeKeyboardObserver(),
 		network: new FakeNetworkObserver(),

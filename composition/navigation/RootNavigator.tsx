@@ -1,6 +1,8 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactElement } from "react";
 import { useReducedMotion } from "react-native-reanimated";
+import { AdultPinScreen } from "@/features/adult/screens/AdultPinScreen";
+import { LearnersScreen } from "@/features/adult/screens/LearnersScreen";
 import { AboutScreen } from "@/features/settings/screens/AboutScreen";
 import { ColourSettingsScreen } from "@/features/settings/screens/ColourSettingsScreen";
 import { FontSettingsScreen } from "@/features/settings/screens/FontSettingsScreen";
@@ -17,6 +19,8 @@ export function RootNavigator(): ReactElement {
 			<Stack.Screen name="FontSettings" component={FontSettingsScreen} />
 			<Stack.Screen name="ColourSettings" component={ColourSettingsScreen} />
 			<Stack.Screen name="About" component={AboutScreen} />
+			<Stack.Screen name="AdultPin" component={AdultPinScreen} />
+			<Stack.Screen name="Learners" component={LearnersScreen} />
 		</Stack.Navigator>
 	);
 }

@@ -1,5 +1,6 @@
 import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
 import { type PropsWithChildren, type ReactElement, useState } from "react";
+import { AdultGateProvider } from "@/shared/adultPin/AdultGateProvider";
 import { AudioFocus } from "@/shared/audio/AudioFocus";
 import { AudioFocusContext } from "@/shared/audio/AudioFocusContext";
 import { PdfProcessorProvider } from "@/shared/pdf/PdfProcessorProvider";
@@ -33,10 +34,12 @@ export function SessionProviders({ children }: PropsWithChildren): ReactElement 
 						<ProfileProvider>
 							<SpeechProvider>
 								<ThemedNavigationContainer>
-									<SheetHost>
-										{children}
-										<ConfirmationHost />
-									</SheetHost>
+									<AdultGateProvider>
+										<SheetHost>
+											{children}
+											<ConfirmationHost />
+										</SheetHost>
+									</AdultGateProvider>
 									<ToastHost />
 								</ThemedNavigationContainer>
 							</SpeechProvider>

@@ -1,10 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import type { ItemSummary } from "@/db/repositories/items";
+import { LearnersButton } from "@/features/adult/components/LearnersButton";
+import { useCopyToLearners } from "@/features/adult/hooks/useCopyToLearners";
 import { LibraryScreen } from "@/features/home/screens/LibraryScreen";
 
 export function LibraryTab(): ReactElement {
 	const navigation = useNavigation();
+	const { getCopyActions, copySheet } = useCopyToLearners();
 
 	function openItem({ type, id }: ItemSummary): void {
 		if (type === "document") navigation.navigate("Document", { documentId: id });
@@ -14,12 +17,17 @@ export function LibraryTab(): ReactElement {
 	}
 
 	return (
-		<LibraryScreen
-			onOpenItem={openItem}
-			onNewDocument={() => navigation.navigate("Document", {})}
-			onNewWorkspace={() => navigation.navigate("Workspace", {})}
-			onNewVocabBar={() => navigation.navigate("VocabBarEditor", {})}
-			onOpenFile={() => undefined}
-		/>
+		<>
+			<LibraryScreen
+				headerAccessory={<LearnersButton />}
+				getExtraActions={getCopyActions}
+				onOpenItem={openItem}
+				onNewDocument={() => navigation.navigate("Document", {})}
+				onNewWorkspace={() => navigation.navigate("Workspace", {})}
+				onNewVocabBar={() => navigation.navigate("VocabBarEditor", {})}
+				onOpenFile={() => undefined}
+			/>
+			{copySheet}
+		</>
 	);
 }

@@ -1,3 +1,4 @@
+import { eq } from "drizzle-orm";
 import type { AppDatabase } from "../database";
 import { notifyDataChange } from "../dataChanges";
 import { type Profile, profiles } from "../schema/profiles";
@@ -9,5 +10,16 @@ export function listProfiles(database: AppDatabase): Profile[] {
 
 export function insertProfile(database: AppDatabase, profile: Profile): void {
 	database.insert(profiles).values(profile).run();
+	notifyDataChange("profiles");
+}
+
+export function renameProfile(database: AppDatabase, profileId: string, name: string): void {
+	database.update(profiles).set({ name }).where(eq(profiles.id, profileId)).run();
+	notifyDataChange("profiles");
+}
+
+/** Foreign keys cascade to every record of the profile. */
+export function deleteProfileRows(database: AppDatabase, profileId: string): void {
+	database.delete(profiles).where(eq(profiles.id, profileId)).run();
 	notifyDataChange("profiles");
 }

@@ -4,6 +4,7 @@ import { assetReader } from "./services/assetReader";
 import { audioPlayer } from "./services/audioPlayer";
 import { audioRecorder } from "./services/audioRecorder";
 import { createBackButton } from "./services/backButton";
+import { cryptography } from "./services/cryptography";
 import { openDatabase } from "./services/database";
 import { haptics, systemSettings } from "./services/deviceFeedback";
 import { fileStore } from "./services/fileStore";
@@ -27,6 +28,7 @@ export async function createPreviewServices(): Promise<PlatformServices> {
 		audioPlayer,
 		audioRecorder,
 		backButton: createBackButton(),
+		cryptography,
 		database: await openDatabase(),
 		fileStore,
 		haptics,

@@ -8,6 +8,7 @@ import { assetReader } from "./assetReader";
 import { audioPlayer } from "./audioPlayer";
 import { audioRecorder } from "./audioRecorder";
 import { backButton } from "./backButton";
+import { cryptography } from "./cryptography";
 import { openDatabase } from "./database";
 import { fileStore } from "./fileStore";
 import { haptics } from "./haptics";
@@ -34,6 +35,7 @@ export function createNativeServices(): PlatformServices {
 		audioPlayer,
 		audioRecorder,
 		backButton,
+		cryptography,
 		database: openDatabase(),
 		fileStore,
 		haptics,

@@ -18,6 +18,8 @@ export type RootRoutes = {
 	FontSettings: undefined;
 	ColourSettings: undefined;
 	About: undefined;
+	AdultPin: undefined;
+	Learners: undefined;
 };
 
 export type ScreenProps<Name extends keyof RootRoutes> = NativeStackScreenProps<RootRoutes, Name>;

@@ -1,16 +1,16 @@
 import { useTranslation } from "react-i18next";
 import { type ItemSummary, renameItem } from "@/db/repositories/items";
 import { usePlatform } from "@/platform/PlatformContext";
+import { applyStorageChange } from "@/shared/data/applyStorageChange";
 import { copyItem } from "@/shared/items/copyItem";
 import { deleteItem } from "@/shared/items/deleteItem";
 import { appendTitleSuffix } from "@/shared/items/titles";
 import { useProfileId } from "@/shared/profiles/ProfileProvider";
 import { requestConfirmation } from "@/ui/molecules/ConfirmationHost";
-import { showToast } from "@/ui/molecules/ToastHost";
 
 interface ItemActions {
-	changeTitle(title: string): Promise<void>;
-	createDuplicate(): Promise<void>;
+	changeTitle(title: string): void;
+	createDuplicate(): void;
 	confirmDeletion(): Promise<void>;
 }
 
@@ -19,20 +19,11 @@ export function useItemActions(item: ItemSummary): ItemActions {
 	const services = usePlatform();
 	const profileId = useProfileId();
 
-	async function applyChange(changeItem: () => unknown): Promise<void> {
-		try {
-			await changeItem();
-		} catch (error) {
-			console.warn(`Failed to change ${item.type} ${item.id}`, error);
-			showToast({ message: t("changeFailed"), tone: "error" });
-		}
-	}
-
 	return {
-		changeTitle: (title) => applyChange(() => renameItem(services.database, item, title)),
+		changeTitle: (title) => applyStorageChange(() => renameItem(services.database, item, title)),
 		createDuplicate: () => {
 			const title = appendTitleSuffix(item.title, t("copySuffix"), item.type);
-			return applyChange(() =>
+			return applyStorageChange(() =>
 				copyItem(services, item, { sourceProfileId: profileId, targetProfileId: profileId, title }),
 			);
 		},
@@ -43,7 +34,7 @@ export function useItemActions(item: ItemSummary): ItemActions {
 				confirmLabel: t("common:delete"),
 				isDestructive: true,
 			});
-			if (isConfirmed) await applyChange(() => deleteItem(services, profileId, item));
+			if (isConfirmed) await applyStorageChange(() => deleteItem(services, profileId, item));
 		},
 	};
 }
