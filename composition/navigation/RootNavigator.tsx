@@ -6,6 +6,7 @@ import { LearnersScreen } from "@/features/adult/screens/LearnersScreen";
 import { AboutScreen } from "@/features/settings/screens/AboutScreen";
 import { ColourSettingsScreen } from "@/features/settings/screens/ColourSettingsScreen";
 import { FontSettingsScreen } from "@/features/settings/screens/FontSettingsScreen";
+import { MyWordsScreen } from "@/features/spelling/screens/MyWordsScreen";
 import type { RootRoutes } from "@/shared/navigation/routes";
 import { TabNavigator } from "./TabNavigator";
 
@@ -18,6 +19,7 @@ export function RootNavigator(): ReactElement {
 			<Stack.Screen name="Tabs" component={TabNavigator} />
 			<Stack.Screen name="FontSettings" component={FontSettingsScreen} />
 			<Stack.Screen name="ColourSettings" component={ColourSettingsScreen} />
+			<Stack.Screen name="MyWords" component={MyWordsScreen} />
 			<Stack.Screen name="About" component={AboutScreen} />
 			<Stack.Screen name="AdultPin" component={AdultPinScreen} />
 			<Stack.Screen name="Learners" component={LearnersScreen} />

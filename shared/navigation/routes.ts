@@ -17,6 +17,7 @@ export type RootRoutes = {
 	Reader: { worksheetId: string };
 	FontSettings: undefined;
 	ColourSettings: undefined;
+	MyWords: undefined;
 	About: undefined;
 	AdultPin: undefined;
 	Learners: undefined;
