@@ -77,6 +77,7 @@ export function SheetPanel({
 				animatedIndex={animatedIndex}
 				animationConfigs={ANIMATION_CONFIG}
 				enablePanDownToClose
+				overDragResistanceFactor={0}
 				// Leaves taps and horizontal drags, such as a slider's, to the content.
 				activeOffsetY={[-SPACING.md, SPACING.md]}
 				maxDynamicContentSize={maxHeight}
