@@ -17,6 +17,7 @@ import {
 	FakeSystemSettings,
 } from "./fakes/mediaDevices";
 import { nodeCryptography } from "./fakes/nodeCryptography";
+import { FakeInAppBrowser, FakeLinkSharer } from "./fakes/webLinks";
 
 /** A complete PlatformServices value. Rendering the app twice with the same value simulates a restart. */
 export async function createFakeServices(overrides = {}) {
@@ -33,8 +34,10 @@ export async function createFakeServices(overrides = {}) {
 		haptics: new FakeHaptics(),
 		imagePicker: new FakeImagePicker(),
 		cryptography: nodeCryptography,
+		inAppBrowser: new FakeInAppBrowser(),
 		incomingLinks: new FakeIncomingLinks(),
 		keyboard: new FakeKeyboardObserver(),
+		linkSharer: new FakeLinkSharer(),
 		network: new FakeNetworkObserver(),
 		pdfPage,
 		PdfHost: pdfPage.Host,

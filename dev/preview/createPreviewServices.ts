@@ -17,6 +17,7 @@ import { PreviewPdfHost } from "./services/PreviewPdfHost";
 import { printer } from "./services/printer";
 import { createSpeechRecognizer } from "./services/speechRecognizer";
 import { createSpeechSynthesizer } from "./services/speechSynthesizer";
+import { inAppBrowser, linkSharer } from "./services/webLinks";
 
 /** Browser stand-ins for the phone's capabilities. They persist across a reload, so a reload tests a restart. */
 export async function createPreviewServices(): Promise<PlatformServices> {
@@ -33,9 +34,11 @@ export async function createPreviewServices(): Promise<PlatformServices> {
 		fileStore,
 		haptics,
 		imagePicker,
+		inAppBrowser,
 		incomingLinks,
 		keyboard: createKeyboardObserver(),
 		keyValueStore,
+		linkSharer,
 		network: networkObserver,
 		PdfHost: PreviewPdfHost,
 		printer,

@@ -13,8 +13,10 @@ import { openDatabase } from "./database";
 import { fileStore } from "./fileStore";
 import { haptics } from "./haptics";
 import { imagePicker } from "./imagePicker";
+import { inAppBrowser } from "./inAppBrowser";
 import { incomingLinks } from "./incomingLinks";
 import { createKeyboardObserver } from "./keyboardObserver";
+import { linkSharer } from "./linkSharer";
 import { NativePdfHost } from "./NativePdfHost";
 import { createNetworkObserver } from "./networkObserver";
 import { printer } from "./printer";
@@ -40,9 +42,11 @@ export function createNativeServices(): PlatformServices {
 		fileStore,
 		haptics,
 		imagePicker,
+		inAppBrowser,
 		incomingLinks,
 		keyboard: createKeyboardObserver(),
 		keyValueStore: createMMKV(),
+		linkSharer,
 		network: createNetworkObserver(),
 		PdfHost: NativePdfHost,
 		printer,

@@ -12,7 +12,10 @@ export type RootRoutes = {
 	Tabs: NavigatorScreenParams<TabRoutes> | undefined;
 	/** `vocabBarId` opens that bar with the document, and `worksheetId` attaches that worksheet. */
 	Document: { documentId?: string; vocabBarId?: string; worksheetId?: string };
-	VocabBarEditor: { barId?: string };
+	VocabBarEditor: { barId?: string; tabId?: string };
+	BarResources: undefined;
+	/** `shouldDownload` is set by a link. */
+	ResourcePreview: { itemId: string; shouldDownload?: boolean };
 	Workspace: { workspaceId?: string };
 	Reader: { worksheetId: string };
 	FontSettings: undefined;
