@@ -4,6 +4,7 @@ import type { AudioPlayer } from "./AudioPlayer";
 import type { AudioRecorder } from "./AudioRecorder";
 import type { BackButton } from "./BackButton";
 import type { Cryptography } from "./Cryptography";
+import type { EditorHost } from "./EditorHost";
 import type { FileStore } from "./FileStore";
 import type { Haptics } from "./Haptics";
 import type { ImagePicker } from "./ImagePicker";
@@ -33,6 +34,7 @@ export interface PlatformServices {
 	backButton: BackButton;
 	cryptography: Cryptography;
 	database: BaseSQLiteDatabase<"sync", unknown>;
+	EditorHost: EditorHost;
 	fileStore: FileStore;
 	haptics: Haptics;
 	imagePicker: ImagePicker;

@@ -5,6 +5,7 @@ import {
 	FakeKeyboardObserver,
 	FakeNetworkObserver,
 } from "./fakes/deviceObservers";
+import { createFakeEditorServices } from "./fakes/FakeEditorPage";
 import { FakePdfPage } from "./fakes/FakePdfPage";
 import { FakePrinter } from "./fakes/FakePrinter";
 import { FakeSpeechSynthesizer } from "./fakes/FakeSpeechSynthesizer";
@@ -24,6 +25,7 @@ export async function createFakeServices(overrides = {}) {
 	const pdfPage = new FakePdfPage();
 	return {
 		...(await createFakeStorage()),
+		...createFakeEditorServices(),
 		// A test that makes requests passes the address of a server that it started.
 		apiUrl: "unconfigured:",
 		regionCode: "GB",

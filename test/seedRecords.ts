@@ -3,26 +3,15 @@ import { saveVocabBar } from "@/db/repositories/vocabBars";
 import { insertWorksheet } from "@/db/repositories/worksheets";
 import { saveWorkspace } from "@/db/repositories/workspaces";
 import { getItemDirectory } from "@/shared/data/storagePaths";
-import { createBodyColumns } from "@/shared/text/richText";
+import { createBodyColumns, createPlainBody } from "@/shared/text/richText";
 import { TILE_COLOURS } from "@/ui/tokens/colours";
 import { PROFILE_ID } from "./createFakeStorage";
 
 const COLOURS = Object.values(TILE_COLOURS);
 
-function createBody(text) {
-	return {
-		type: "doc",
-		content: text
-			.split("\n")
-			.map((line) =>
-				line ? { type: "paragraph", content: [{ type: "text", text: line }] } : { type: "paragraph" },
-			),
-	};
-}
-
 export function seedDocument(
 	{ database, createId },
-	{ text = "Rock melts.", body = createBody(text), ...columns } = {},
+	{ text = "Rock melts.", body = createPlainBody(text), ...columns } = {},
 ) {
 	const document = {
 		id: createId(),

@@ -8,6 +8,7 @@ import { ColourSettingsScreen } from "@/features/settings/screens/ColourSettings
 import { FontSettingsScreen } from "@/features/settings/screens/FontSettingsScreen";
 import { MyWordsScreen } from "@/features/spelling/screens/MyWordsScreen";
 import type { RootRoutes } from "@/shared/navigation/routes";
+import { DocumentScreen } from "../document/DocumentScreen";
 import { TabNavigator } from "./TabNavigator";
 
 const Stack = createNativeStackNavigator<RootRoutes>();
@@ -17,6 +18,7 @@ export function RootNavigator(): ReactElement {
 	return (
 		<Stack.Navigator screenOptions={{ headerShown: false, animation: isMotionReduced ? "none" : "default" }}>
 			<Stack.Screen name="Tabs" component={TabNavigator} />
+			<Stack.Screen name="Document" component={DocumentScreen} />
 			<Stack.Screen name="FontSettings" component={FontSettingsScreen} />
 			<Stack.Screen name="ColourSettings" component={ColourSettingsScreen} />
 			<Stack.Screen name="MyWords" component={MyWordsScreen} />

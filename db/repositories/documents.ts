@@ -1,4 +1,4 @@
-import { and, eq } from "drizzle-orm";
+import { and, eq, getTableColumns } from "drizzle-orm";
 import type { AppDatabase } from "../database";
 import { notifyDataChange } from "../dataChanges";
 import { type Document, documents } from "../schema/documents";
@@ -10,6 +10,22 @@ export function findDocument(
 ): Document | undefined {
 	return database
 		.select()
+		.from(documents)
+		.where(and(eq(documents.profileId, profileId), eq(documents.id, documentId)))
+		.get();
+}
+
+/** The columns that a save of the body leaves unchanged, and the title. */
+export type DocumentDetails = Omit<Document, "body" | "plainText" | "wordCount" | "updatedAt">;
+
+export function findDocumentDetails(
+	database: AppDatabase,
+	profileId: string,
+	documentId: string,
+): DocumentDetails | undefined {
+	const { body, plainText, wordCount, updatedAt, ...detailColumns } = getTableColumns(documents);
+	return database
+		.select(detailColumns)
 		.from(documents)
 		.where(and(eq(documents.profileId, profileId), eq(documents.id, documentId)))
 		.get();

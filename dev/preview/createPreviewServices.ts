@@ -8,6 +8,7 @@ import { cryptography } from "./services/cryptography";
 import { openDatabase } from "./services/database";
 import { haptics, systemSettings } from "./services/deviceFeedback";
 import { fileStore } from "./services/fileStore";
+import { IframeEditorHost } from "./services/IframeEditorHost";
 import { imagePicker } from "./services/imagePicker";
 import { incomingLinks } from "./services/incomingLinks";
 import { createKeyboardObserver } from "./services/keyboardObserver";
@@ -31,6 +32,7 @@ export async function createPreviewServices(): Promise<PlatformServices> {
 		backButton: createBackButton(),
 		cryptography,
 		database: await openDatabase(),
+		EditorHost: IframeEditorHost,
 		fileStore,
 		haptics,
 		imagePicker,

@@ -23,6 +23,7 @@ import { printer } from "./printer";
 import { createSpeechRecognizer } from "./speechRecognizer";
 import { createSpeechSynthesizer } from "./speechSynthesizer";
 import { systemSettings } from "./systemSettings";
+import { TenTapEditorHost } from "./TenTapEditorHost";
 
 export function createNativeServices(): PlatformServices {
 	return {
@@ -39,6 +40,7 @@ export function createNativeServices(): PlatformServices {
 		backButton,
 		cryptography,
 		database: openDatabase(),
+		EditorHost: TenTapEditorHost,
 		fileStore,
 		haptics,
 		imagePicker,

@@ -41,6 +41,7 @@ describe("planInsertion", () => {
 	test.each([
 		["magma |", ".", "magma.|"],
 		["magma |", ",", "magma,|"],
+		["magma |rises", ",", "magma, |rises"],
 		["(magma |", ")", "(magma)|"],
 		['"magma |', '"', '"magma"|'],
 		["said |", '"', 'said "|'],

@@ -37,10 +37,18 @@ function startsWithClosingMark(text: string, textBefore: string): boolean {
 	return line.split('"').length % 2 === 0;
 }
 
-function planKeyInsertion({ textBefore }: CaretContext, text: string, hasAutoSpace: boolean): InsertionPlan {
+function planKeyInsertion(context: CaretContext, key: string, hasAutoSpace: boolean): InsertionPlan {
+	const { textBefore, textAfter } = context;
 	const replacesAutoSpace =
-		hasAutoSpace && textBefore.endsWith(" ") && (text === " " || startsWithClosingMark(text, textBefore));
-	return { deleteBeforeCount: replacesAutoSpace ? 1 : 0, deleteAfterCount: 0, text, hasAutoSpace: false };
+		hasAutoSpace && textBefore.endsWith(" ") && (key === " " || startsWithClosingMark(key, textBefore));
+	// In front of a word, the space moves after the punctuation instead of disappearing.
+	const text = replacesAutoSpace && /^[\p{L}\p{N}]/u.test(textAfter) ? `${key.trimEnd()} ` : key;
+	return {
+		deleteBeforeCount: replacesAutoSpace ? 1 : 0,
+		deleteAfterCount: 0,
+		text,
+		hasAutoSpace: /\S $/.test(text),
+	};
 }
 
 /**
@@ -62,11 +70,11 @@ export function planInsertion(
 	const textBefore = context.textBefore.slice(0, context.textBefore.length - partialWord.length);
 	const textAfter = context.textAfter.slice(remainderLength);
 
-	const isClosingMark = startsWithClosingMark(text, textBefore);
-	const leadingSpace = isClosingMark || NO_SPACE_NEEDED_PATTERN.test(textBefore) ? "" : " ";
+	const closesUp = startsWithClosingMark(text, textBefore) || text.startsWith("\n");
+	const leadingSpace = closesUp || NO_SPACE_NEEDED_PATTERN.test(textBefore) ? "" : " ";
 	const trailingSpace = startsWithClosingMark(textAfter, textBefore) || text.endsWith("\n") ? "" : " ";
 	return {
-		deleteBeforeCount: partialWord.length + (isClosingMark && textBefore.endsWith(" ") ? 1 : 0),
+		deleteBeforeCount: partialWord.length + (closesUp && textBefore.endsWith(" ") ? 1 : 0),
 		deleteAfterCount: remainderLength + (textAfter.startsWith(" ") ? 1 : 0),
 		text: leadingSpace + matchCapitals(text, partialWord, textBefore) + trailingSpace,
 		hasAutoSpace: trailingSpace !== "",

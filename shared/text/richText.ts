@@ -16,3 +16,14 @@ export function createBodyColumns(body: RichTextNode): Pick<Document, "body" | "
 	const plainText = getPlainText(body);
 	return { body, plainText, wordCount: countWords(plainText) };
 }
+
+/** Returns a body with one paragraph per line of `text`. */
+export function createPlainBody(text: string): RichTextNode {
+	const paragraphs = text
+		.split(/\r\n?|\n/)
+		.map(
+			(line): RichTextNode =>
+				line ? { type: "paragraph", content: [{ type: "text", text: line }] } : { type: "paragraph" },
+		);
+	return { type: "doc", content: paragraphs };
+}

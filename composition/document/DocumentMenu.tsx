@@ -1,0 +1,30 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import type { DocumentSession } from "@/features/editor/hooks/useDocumentSession";
+import { ListRow } from "@/ui/molecules/ListRow";
+import { RowGroup } from "@/ui/molecules/RowGroup";
+import { Sheet } from "@/ui/molecules/Sheet";
+
+interface DocumentMenuProps {
+	session: DocumentSession;
+	isVisible: boolean;
+	onClose(): void;
+	onFind(): void;
+}
+
+export function DocumentMenu({ isVisible, onClose, onFind }: DocumentMenuProps): ReactElement {
+	const { t } = useTranslation("editor");
+
+	function closeAndRun(action: () => void): void {
+		onClose();
+		action();
+	}
+
+	return (
+		<Sheet isVisible={isVisible} title={t("menu.title")} onClose={onClose}>
+			<RowGroup isPlain>
+				<ListRow icon="magnify" label={t("menu.find")} onPress={() => closeAndRun(onFind)} />
+			</RowGroup>
+		</Sheet>
+	);
+}

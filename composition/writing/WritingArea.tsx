@@ -1,0 +1,54 @@
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { useWindowDimensions, View } from "react-native";
+import { EditorPage } from "@/features/editor/components/EditorPage";
+import { SpeakButton } from "@/features/editor/components/SpeakButton";
+import { useReadBack } from "@/features/editor/hooks/useReadBack";
+import type { EditorController } from "@/features/editor/services/EditorController";
+import type { RecordWritingEvent } from "@/shared/events/useWritingEventRecorder";
+import { useAllowedTools } from "@/shared/tools/AllowedToolsContext";
+import { Toolbar } from "@/ui/molecules/Toolbar";
+import { WIDE_LAYOUT_MIN_WIDTH } from "@/ui/tokens/layout";
+import { KeyboardSpacer } from "./KeyboardSpacer";
+import { styles } from "./WritingArea.styles";
+
+interface WritingAreaProps {
+	editor: EditorController;
+	/** Must keep its identity between renders. */
+	recordEvent: RecordWritingEvent;
+	/** Hides every tool that changes the text. */
+	isReadOnly?: boolean;
+	/** Lays out the page with its overlays. Moving `page` to another parent restarts the WebView. */
+	renderPage?(page: ReactElement): ReactNode;
+	/** ToolbarButtons after those of the writing tools. */
+	toolbarButtons?: ReactNode;
+}
+
+/** The page with its writing tools and lower toolbar. Its Screen needs `hasOwnBottomInset`. */
+export function WritingArea({
+	editor,
+	recordEvent,
+	renderPage,
+	toolbarButtons,
+}: WritingAreaProps): ReactElement {
+	const { t } = useTranslation("editor");
+	const allowedTools = useAllowedTools();
+	const isWide = useWindowDimensions().width >= WIDE_LAYOUT_MIN_WIDTH;
+	const readBack = useReadBack(editor, recordEvent);
+
+	const page = (
+		<View style={styles.fill}>
+			<EditorPage editor={editor} />
+		</View>
+	);
+	return (
+		<>
+			<View style={[styles.fill, isWide && styles.wideMargins]}>{renderPage ? renderPage(page) : page}</View>
+			<Toolbar label={t("toolbar.label")}>
+				{allowedTools.speech && <SpeakButton readBack={readBack} />}
+				{toolbarButtons}
+			</Toolbar>
+			<KeyboardSpacer />
+		</>
+	);
+}

@@ -1,0 +1,25 @@
+import { type ReactElement, useEffect, useImperativeHandle, useRef } from "react";
+import type { EditorHostProps } from "@/platform/EditorHost";
+import { editorHtml } from "@/webviews/editor/generated/html";
+
+const BRIDGE_SCRIPT =
+	'<script>ReactNativeWebView = { postMessage: (data) => parent.postMessage(data, "*") }</script>';
+const PAGE_HTML = editorHtml.replace("<head>", `<head>${BRIDGE_SCRIPT}`);
+const FRAME_STYLE = { position: "absolute", width: "100%", height: "100%", border: 0 } as const;
+
+/** Runs the phone's editor page in an iframe. */
+export function IframeEditorHost({ ref, onMessage }: EditorHostProps): ReactElement {
+	const frameRef = useRef<HTMLIFrameElement>(null);
+	useImperativeHandle(ref, () => ({
+		postMessage: (data) => frameRef.current?.contentWindow?.postMessage(data, "*"),
+		requestFocus: () => frameRef.current?.focus(),
+	}));
+	useEffect(() => {
+		function handleMessage(event: MessageEvent<string>): void {
+			if (event.source === frameRef.current?.contentWindow) onMessage(event.data);
+		}
+		addEventListener("message", handleMessage);
+		return () => removeEventListener("message", handleMessage);
+	}, [onMessage]);
+	return <iframe ref={frameRef} title="Editor" srcDoc={PAGE_HTML} style={FRAME_STYLE} />;
+}

@@ -1,0 +1,53 @@
+import { expect } from "@playwright/test";
+
+/** Drives the visible editor page, in a document or a PDF answer. */
+export class EditorDriver {
+	constructor(app) {
+		this.app = app;
+		this.page = app.page;
+		this.frame = app.page.locator('iframe[title="Editor"]:visible').last().contentFrame();
+		this.textBox = this.frame.getByRole("textbox");
+	}
+
+	/** Starts from the Library, and returns once the new document accepts keys. */
+	async createDocument() {
+		await this.app.tapButtons("New document");
+		await expect(this.textBox).toBeFocused();
+	}
+
+	async focusEnd() {
+		await this.textBox.focus();
+		await this.page.keyboard.press("Control+End");
+	}
+
+	/** Types key by key at the caret. */
+	async typeText(text) {
+		await this.page.keyboard.type(text);
+	}
+
+	/** Returns the exact text, with one line per paragraph or heading. */
+	async getText() {
+		return (await this.textBox.locator("p, h1, h2, h3").allTextContents()).join("\n");
+	}
+
+	async expectText(expectedText) {
+		await expect.poll(() => this.getText()).toBe(expectedText);
+	}
+
+	/** Pastes `dataByType`, such as `{ "text/plain": "lava" }`, as if another app had copied it. */
+	async pasteData(dataByType) {
+		await this.textBox.evaluate((element, entries) => {
+			const clipboardData = new DataTransfer();
+			for (const [type, data] of entries) clipboardData.setData(type, data);
+			element.dispatchEvent(new ClipboardEvent("paste", { clipboardData, bubbles: true, cancelable: true }));
+		}, Object.entries(dataByType));
+	}
+
+	/** Returns the number of writing events of each type. */
+	async getEventCounts() {
+		const rows = await this.app.queryDatabase(
+			"SELECT type, count(*) AS count FROM writingEvents GROUP BY type",
+		);
+		return Object.fromEntries(rows.map(({ type, count }) => [type, count]));
+	}
+}

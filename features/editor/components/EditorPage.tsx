@@ -1,0 +1,40 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { useWindowDimensions, View } from "react-native";
+import { useStore } from "zustand";
+import { usePlatform } from "@/platform/PlatformContext";
+import { useSettings } from "@/shared/settings/useSettings";
+import { EmptyState } from "@/ui/molecules/EmptyState";
+import { TILE_COLOURS } from "@/ui/tokens/colours";
+import { WIDE_LAYOUT_MIN_WIDTH } from "@/ui/tokens/layout";
+import type { EditorController } from "../services/EditorController";
+import { useStyles } from "./EditorPage.styles";
+
+/** The writer's page. It fills its parent, so a sibling overlay shares the WebView's coordinates. */
+export function EditorPage({ editor }: { editor: EditorController }): ReactElement {
+	const { t } = useTranslation("editor");
+	const styles = useStyles();
+	const { EditorHost } = usePlatform();
+	const isWide = useWindowDimensions().width >= WIDE_LAYOUT_MIN_WIDTH;
+	const backgroundColor = useSettings((settings) => settings.bgColour);
+	const hasFailed = useStore(editor.store, (state) => state.status === "failed");
+	return (
+		<View style={[styles.page, styles.topCorners, isWide && styles.bottomCorners, { backgroundColor }]}>
+			<EditorHost ref={editor.hostRef} autoFocus={editor.autoFocus} onMessage={editor.receiveMessage} />
+			{hasFailed && (
+				<View style={styles.failure}>
+					<EmptyState
+						image="file-alert-outline"
+						tileColour={TILE_COLOURS.pink}
+						title={t("loadFailed.title")}
+						message={t("loadFailed.message")}
+					/>
+				</View>
+			)}
+			<View
+				pointerEvents="none"
+				style={[styles.outline, styles.topCorners, isWide && styles.bottomCorners]}
+			/>
+		</View>
+	);
+}

@@ -1,0 +1,17 @@
+import type { ComponentType, Ref } from "react";
+
+export interface EditorHostHandle {
+	postMessage(data: string): void;
+	/** Gives the WebView the native focus, without which focusing its text opens no keyboard. */
+	requestFocus(): void;
+}
+
+export interface EditorHostProps {
+	ref: Ref<EditorHostHandle>;
+	/** Opens the keyboard at once on Android, where a WebView cannot do so before its first tap. */
+	autoFocus: boolean;
+	onMessage(data: string): void;
+}
+
+/** Runs the page built from webviews/editor, on a transparent background. The page can restart at any time. */
+export type EditorHost = ComponentType<EditorHostProps>;

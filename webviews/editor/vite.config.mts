@@ -1,0 +1,3 @@
+import { createViteConfig } from "../createViteConfig.mts";
+
+export default createViteConfig("editorHtml");

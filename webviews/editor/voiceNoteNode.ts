@@ -1,0 +1,3 @@
+import { createMediaNode } from "./mediaNode";
+
+export const VoiceNoteNode = createMediaNode("voiceNote", "voiceNoteId");
