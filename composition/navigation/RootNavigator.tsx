@@ -9,6 +9,7 @@ import { FontSettingsScreen } from "@/features/settings/screens/FontSettingsScre
 import { MyWordsScreen } from "@/features/spelling/screens/MyWordsScreen";
 import type { RootRoutes } from "@/shared/navigation/routes";
 import { DocumentScreen } from "../document/DocumentScreen";
+import { WorkspaceRoute } from "../workspace/WorkspaceRoute";
 import { TabNavigator } from "./TabNavigator";
 
 const Stack = createNativeStackNavigator<RootRoutes>();
@@ -19,6 +20,8 @@ export function RootNavigator(): ReactElement {
 		<Stack.Navigator screenOptions={{ headerShown: false, animation: isMotionReduced ? "none" : "default" }}>
 			<Stack.Screen name="Tabs" component={TabNavigator} />
 			<Stack.Screen name="Document" component={DocumentScreen} />
+			{/* The iOS back swipe would compete with panning the canvas. */}
+			<Stack.Screen name="Workspace" component={WorkspaceRoute} options={{ gestureEnabled: false }} />
 			<Stack.Screen name="FontSettings" component={FontSettingsScreen} />
 			<Stack.Screen name="ColourSettings" component={ColourSettingsScreen} />
 			<Stack.Screen name="MyWords" component={MyWordsScreen} />

@@ -18,6 +18,11 @@ export function insertVoiceNote(database: AppDatabase, voiceNote: VoiceNote): vo
 	notifyDataChange("media");
 }
 
+export function deleteVoiceNote(database: AppDatabase, voiceNoteId: string): void {
+	database.delete(voiceNotes).where(eq(voiceNotes.id, voiceNoteId)).run();
+	notifyDataChange("media");
+}
+
 export function listPictures(database: AppDatabase, documentId: string): Picture[] {
 	return database
 		.select()

@@ -2,6 +2,7 @@ import { getLocales } from "expo-localization";
 import { ExpoSpeechRecognitionModule as Recognition } from "expo-speech-recognition";
 import { Platform } from "react-native";
 import type { RecognitionOutcome, RecognitionRequest, SpeechRecognizer } from "../SpeechRecognizer";
+import { setMicrophoneWakeLock } from "./microphoneWakeLock";
 import { mapRecognitionError, selectOnDeviceLanguage } from "./recognitionRules";
 
 const IS_IOS = Platform.OS === "ios";
@@ -41,9 +42,11 @@ function startRecognition({ language, mode, onResult, onEnd }: RecognitionReques
 		Recognition.addListener("end", () => {
 			for (const subscription of subscriptions) subscription.remove();
 			if (IS_IOS) restorePlaybackCategory();
+			setMicrophoneWakeLock(false);
 			onEnd(outcome);
 		}),
 	];
+	setMicrophoneWakeLock(true);
 	Recognition.start({
 		lang: language,
 		interimResults: true,

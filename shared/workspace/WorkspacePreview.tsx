@@ -10,7 +10,7 @@ import { useSettings } from "../settings/useSettings";
 import { useSpeech } from "../speech/SpeechProvider";
 import { getCellTextStyle, LINK_OPACITY } from "./cellAppearance";
 import { getBounds } from "./model/geometry";
-import { createLinkPath, LINK_WIDTH } from "./model/linkPath";
+import { createLinkPath, LINK_WIDTH, needsArrowheads } from "./model/linkPath";
 import { fitViewport, projectPoint } from "./model/viewport";
 import { useStyles } from "./WorkspacePreview.styles";
 
@@ -38,7 +38,7 @@ export function WorkspacePreview({ file }: { file: Pick<WorkspaceFile, "cells" |
 		>
 			<Svg aria-hidden width={width} height={height}>
 				<Path
-					d={createLinkPath(file.links, framesByCellId, viewport)}
+					d={createLinkPath(file.links, framesByCellId, viewport, needsArrowheads(file.links))}
 					fill="none"
 					stroke={textColour}
 					strokeOpacity={LINK_OPACITY}

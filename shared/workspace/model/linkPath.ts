@@ -1,7 +1,7 @@
 import { clampNumber, type Frame, getCentre, getGap, type Point } from "./geometry";
 import { projectPoint, type Viewport } from "./viewport";
 
-export interface LinkEnds {
+interface LinkEnds {
 	fromCellId: string;
 	toCellId: string;
 }
@@ -11,6 +11,8 @@ export const LINK_WIDTH = 2;
 const MIN_CURVE_GAP = 20;
 // Anchors shift towards the other cell by this share of the distance, so sibling links do not coincide.
 const ANCHOR_SHIFT_RATIO = 0.1;
+const TANGENT_RATIO = 0.6;
+const ARROWHEAD_SIZE = 6;
 
 /** Prefers the narrower gap, which is the one between two rows or two columns of cells. */
 function isVerticalLink(from: Frame, to: Frame): boolean {
@@ -28,16 +30,40 @@ function getAnchor(frame: Frame, target: Point, isVertical: boolean): Point {
 	return { x: target.x < centre.x ? frame.x : frame.x + frame.w, y: centre.y + shiftY };
 }
 
-/** Returns the four points of a cubic Bézier curve between the facing edges of two frames. */
-function getCurvePoints(from: Frame, to: Frame): Point[] {
+function formatPoint(x: number, y: number, viewport: Viewport): string {
+	"worklet";
+	const screenPoint = projectPoint({ x, y }, viewport);
+	return `${screenPoint.x.toFixed(1)} ${screenPoint.y.toFixed(1)}`;
+}
+
+/** `direction` is a unit vector along one axis. */
+function createArrowhead({ x, y }: Point, direction: Point, viewport: Viewport): string {
+	"worklet";
+	const offsetX = direction.x * ARROWHEAD_SIZE;
+	const offsetY = direction.y * ARROWHEAD_SIZE;
+	const firstCorner = formatPoint(x - offsetX - offsetY, y - offsetY - offsetX, viewport);
+	const secondCorner = formatPoint(x - offsetX + offsetY, y - offsetY + offsetX, viewport);
+	return `M${firstCorner}L${formatPoint(x, y, viewport)} ${secondCorner}`;
+}
+
+/** Returns a cubic Bézier curve between the facing edges of two frames. */
+function createCurve(from: Frame, to: Frame, viewport: Viewport, hasArrowhead: boolean): string {
 	"worklet";
 	const isVertical = isVerticalLink(from, to);
 	const start = getAnchor(from, getCentre(to), isVertical);
 	const end = getAnchor(to, getCentre(from), isVertical);
-	const middleX = (start.x + end.x) / 2;
-	const middleY = (start.y + end.y) / 2;
-	if (isVertical) return [start, { x: start.x, y: middleY }, { x: end.x, y: middleY }, end];
-	return [start, { x: middleX, y: start.y }, { x: middleX, y: end.y }, end];
+	const tangentX = isVertical ? 0 : (end.x - start.x) * TANGENT_RATIO;
+	const tangentY = isVertical ? (end.y - start.y) * TANGENT_RATIO : 0;
+	const firstControl = formatPoint(start.x + tangentX, start.y + tangentY, viewport);
+	const secondControl = formatPoint(end.x - tangentX, end.y - tangentY, viewport);
+	const curve = `M${formatPoint(start.x, start.y, viewport)}C${firstControl} ${secondControl} ${formatPoint(end.x, end.y, viewport)}`;
+	if (!hasArrowhead) return curve;
+	return curve + createArrowhead(end, { x: Math.sign(tangentX), y: Math.sign(tangentY) }, viewport);
+}
+
+/** A tree needs no arrows. Direction carries meaning once a cell has two incoming links, as in a web or a cycle. */
+export function needsArrowheads(links: readonly LinkEnds[]): boolean {
+	return new Set(links.map((link) => link.toCellId)).size < links.length;
 }
 
 /** Returns SVG path data for all `links`, in screen points. */
@@ -45,18 +71,14 @@ export function createLinkPath(
 	links: readonly LinkEnds[],
 	framesByCellId: Readonly<Record<string, Frame>>,
 	viewport: Viewport,
+	hasArrowheads: boolean,
 ): string {
 	"worklet";
 	let path = "M0 0";
 	for (const link of links) {
 		const from = framesByCellId[link.fromCellId];
 		const to = framesByCellId[link.toCellId];
-		if (!from || !to) continue;
-		const coordinates = getCurvePoints(from, to).map((point) => {
-			const { x, y } = projectPoint(point, viewport);
-			return `${x.toFixed(1)} ${y.toFixed(1)}`;
-		});
-		path += `M${coordinates[0]}C${coordinates.slice(1).join(" ")}`;
+		if (from && to) path += createCurve(from, to, viewport, hasArrowheads);
 	}
 	return path;
 }

@@ -1,0 +1,19 @@
+import type { ReactElement } from "react";
+import { RecorderSheet } from "@/features/voice-notes/components/RecorderSheet";
+import { WorkspaceScreen } from "@/features/workspace/screens/WorkspaceScreen";
+import type { ScreenProps } from "@/shared/navigation/routes";
+
+export function WorkspaceRoute({ navigation, route }: ScreenProps<"Workspace">): ReactElement {
+	const { workspaceId } = route.params;
+	return (
+		<WorkspaceScreen
+			key={workspaceId}
+			workspaceId={workspaceId}
+			onBack={navigation.goBack}
+			onOpenDocument={(documentId) => navigation.navigate("Document", { documentId })}
+			onOpenVocabBar={(barId) => navigation.navigate("VocabBarEditor", { barId })}
+			renderWritingSupport={() => null}
+			renderRecorder={(recorderProps) => <RecorderSheet {...recorderProps} />}
+		/>
+	);
+}

@@ -1,0 +1,20 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { AppText } from "@/ui/atoms/AppText";
+import { Button } from "@/ui/atoms/Button";
+import { Icon } from "@/ui/atoms/Icon";
+import { styles } from "./DockedPanel.styles";
+
+export function LinkPrompt({ onCancel }: { onCancel(): void }): ReactElement {
+	const { t } = useTranslation(["workspace", "common"]);
+	return (
+		<View style={[styles.panel, styles.row]}>
+			<Icon name="vector-line" tone="accentText" />
+			<AppText role="alert" aria-live="polite" variant="label" style={styles.flexible}>
+				{t("linkPrompt")}
+			</AppText>
+			<Button variant="secondary" label={t("common:cancel")} onPress={onCancel} />
+		</View>
+	);
+}
