@@ -7,6 +7,11 @@ async function main(): Promise<void> {
 	const pdfRenderer = await startPdfRenderer(DEV_PORTS.pdfRenderer);
 	const { result } = concurrently(
 		[
+			// The watcher outlives an API that fails to start, so the app keeps running without PostgreSQL.
+			{
+				name: "api",
+				command: 'tsx watch --clear-screen=false --include "server/**/*.{css,json,txt}" dev/api.ts',
+			},
 			{ name: "phone", command: `expo start --dev-client --port ${DEV_PORTS.metro}` },
 			{
 				name: "preview",
