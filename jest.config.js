@@ -9,6 +9,7 @@ const TRANSFORMED_PACKAGES = [
 	"double-metaphone",
 	"get-port",
 	"open-dyslexic",
+	"stemmer",
 ];
 const [expoIgnorePattern, ...otherIgnorePatterns] = expoPreset.transformIgnorePatterns;
 const commonOptions = {
@@ -35,6 +36,11 @@ module.exports = {
 			preset: "jest-expo",
 			testMatch: ["<rootDir>/**/*.test.tsx"],
 			setupFiles: ["<rootDir>/test/setupNativeLibraries.js"],
+		},
+		{
+			...commonOptions,
+			displayName: "server",
+			testMatch: ["<rootDir>/server/**/*.test.ts"],
 		},
 	],
 };
