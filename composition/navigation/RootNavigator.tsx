@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { useReducedMotion } from "react-native-reanimated";
 import { AdultPinScreen } from "@/features/adult/screens/AdultPinScreen";
 import { LearnersScreen } from "@/features/adult/screens/LearnersScreen";
+import { AnalyticsScreen } from "@/features/analytics/screens/AnalyticsScreen";
 import { AboutScreen } from "@/features/settings/screens/AboutScreen";
 import { ColourSettingsScreen } from "@/features/settings/screens/ColourSettingsScreen";
 import { FontSettingsScreen } from "@/features/settings/screens/FontSettingsScreen";
@@ -28,6 +29,7 @@ export function RootNavigator(): ReactElement {
 			<Stack.Screen name="About" component={AboutScreen} />
 			<Stack.Screen name="AdultPin" component={AdultPinScreen} />
 			<Stack.Screen name="Learners" component={LearnersScreen} />
+			<Stack.Screen name="Analytics" component={AnalyticsScreen} />
 		</Stack.Navigator>
 	);
 }

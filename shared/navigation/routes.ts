@@ -24,6 +24,8 @@ export type RootRoutes = {
 	About: undefined;
 	AdultPin: undefined;
 	Learners: undefined;
+	/** `documentId` is null for a PDF that has no answers yet. */
+	Analytics: { documentId: string | null };
 };
 
 export type ScreenProps<Name extends keyof RootRoutes> = NativeStackScreenProps<RootRoutes, Name>;
