@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { AnalyticsRow } from "@/features/analytics/components/AnalyticsRow";
 import type { DocumentSession } from "@/features/editor/hooks/useDocumentSession";
 import { ListRow } from "@/ui/molecules/ListRow";
 import { RowGroup } from "@/ui/molecules/RowGroup";
@@ -12,7 +13,7 @@ interface DocumentMenuProps {
 	onFind(): void;
 }
 
-export function DocumentMenu({ isVisible, onClose, onFind }: DocumentMenuProps): ReactElement {
+export function DocumentMenu({ session, isVisible, onClose, onFind }: DocumentMenuProps): ReactElement {
 	const { t } = useTranslation("editor");
 
 	function closeAndRun(action: () => void): void {
@@ -24,6 +25,7 @@ export function DocumentMenu({ isVisible, onClose, onFind }: DocumentMenuProps):
 		<Sheet isVisible={isVisible} title={t("menu.title")} onClose={onClose}>
 			<RowGroup isPlain>
 				<ListRow icon="magnify" label={t("menu.find")} onPress={() => closeAndRun(onFind)} />
+				<AnalyticsRow documentId={session.details.id} onCloseMenu={onClose} />
 			</RowGroup>
 		</Sheet>
 	);

@@ -1,9 +1,23 @@
+import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { AdultRow } from "@/shared/adultPin/AdultRow";
 
-/** The menu entry for Analytics. */
-export function AnalyticsRow(props: { onPress(): void; onGranted(): void }): ReactElement {
+interface AnalyticsRowProps {
+	documentId: string | null;
+	onCloseMenu(): void;
+}
+
+export function AnalyticsRow({ documentId, onCloseMenu }: AnalyticsRowProps): ReactElement {
 	const { t } = useTranslation("analytics");
-	return <AdultRow {...props} reason="analytics" icon="chart-line" label={t("title")} />;
+	const navigation = useNavigation();
+	return (
+		<AdultRow
+			reason="analytics"
+			icon="chart-line"
+			label={t("title")}
+			onPress={onCloseMenu}
+			onGranted={() => navigation.navigate("Analytics", { documentId })}
+		/>
+	);
 }
