@@ -5,6 +5,14 @@ const BRAND_COLOUR = "#D4F25A";
 // The audio, image picker and speech recognition plugins write the same Info.plist key.
 const MICROPHONE_PERMISSION =
 	"Penlight uses the microphone to record your voice notes and to type what you say.";
+const DOCUMENT_TYPES = [
+	{ name: "PDF document", uti: "com.adobe.pdf", mimeType: "application/pdf" },
+	{
+		name: "Word document",
+		uti: "org.openxmlformats.wordprocessingml.document",
+		mimeType: "application/vnd.openxmlformats-officedocument.wordprocessingml.document",
+	},
+];
 
 const config: ExpoConfig = {
 	name: "Penlight",
@@ -18,10 +26,27 @@ const config: ExpoConfig = {
 	ios: {
 		bundleIdentifier: APPLICATION_ID,
 		supportsTablet: true,
+		infoPlist: {
+			CFBundleDocumentTypes: DOCUMENT_TYPES.map(({ name, uti }) => ({
+				CFBundleTypeName: name,
+				CFBundleTypeRole: "Viewer",
+				LSHandlerRank: "Alternate",
+				LSItemContentTypes: [uti],
+			})),
+			// "Open with" then delivers a copy, so the original cannot be changed.
+			LSSupportsOpeningDocumentsInPlace: false,
+		},
 	},
 	android: {
 		package: APPLICATION_ID,
 		allowBackup: false,
+		intentFilters: [
+			{
+				action: "VIEW",
+				category: ["DEFAULT"],
+				data: DOCUMENT_TYPES.map(({ mimeType }) => ({ scheme: "content", mimeType })),
+			},
+		],
 		adaptiveIcon: {
 			foregroundImage: "./assets/icon-foreground.png",
 			monochromeImage: "./assets/icon-foreground.png",

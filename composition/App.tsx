@@ -4,6 +4,7 @@ import { useFonts } from "expo-font";
 import { hide as hideSplashScreen } from "expo-splash-screen";
 import { type ReactElement, useEffect } from "react";
 import { ErrorBoundary } from "react-error-boundary";
+import { FilesHost } from "@/features/files/components/FilesHost";
 import type { PlatformServices } from "@/platform/PlatformServices";
 import { FONT_ASSETS } from "@/shared/fonts/fonts";
 import { CrashScreen } from "./CrashScreen";
@@ -25,6 +26,7 @@ export function App({ services }: { services: PlatformServices }): ReactElement 
 			<ErrorBoundary FallbackComponent={CrashScreen}>
 				<SessionProviders>
 					<RootNavigator />
+					<FilesHost />
 				</SessionProviders>
 			</ErrorBoundary>
 		</DeviceProviders>

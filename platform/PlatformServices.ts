@@ -5,6 +5,8 @@ import type { AudioRecorder } from "./AudioRecorder";
 import type { BackButton } from "./BackButton";
 import type { Cryptography } from "./Cryptography";
 import type { EditorHost } from "./EditorHost";
+import type { FileExporter } from "./FileExporter";
+import type { FilePicker } from "./FilePicker";
 import type { FileStore } from "./FileStore";
 import type { Haptics } from "./Haptics";
 import type { ImagePicker } from "./ImagePicker";
@@ -35,6 +37,8 @@ export interface PlatformServices {
 	cryptography: Cryptography;
 	database: BaseSQLiteDatabase<"sync", unknown>;
 	EditorHost: EditorHost;
+	fileExporter: FileExporter;
+	filePicker: FilePicker;
 	fileStore: FileStore;
 	haptics: Haptics;
 	imagePicker: ImagePicker;

@@ -6,6 +6,8 @@ import {
 	FakeNetworkObserver,
 } from "./fakes/deviceObservers";
 import { createFakeEditorServices } from "./fakes/FakeEditorPage";
+import { FakeFileExporter } from "./fakes/FakeFileExporter";
+import { FakeFilePicker } from "./fakes/FakeFilePicker";
 import { FakePdfPage } from "./fakes/FakePdfPage";
 import { FakePrinter } from "./fakes/FakePrinter";
 import { FakeSpeechSynthesizer } from "./fakes/FakeSpeechSynthesizer";
@@ -37,6 +39,8 @@ export async function createFakeServices(overrides = {}) {
 		imagePicker: new FakeImagePicker(),
 		cryptography: nodeCryptography,
 		inAppBrowser: new FakeInAppBrowser(),
+		fileExporter: new FakeFileExporter(),
+		filePicker: new FakeFilePicker(),
 		incomingLinks: new FakeIncomingLinks(),
 		keyboard: new FakeKeyboardObserver(),
 		linkSharer: new FakeLinkSharer(),

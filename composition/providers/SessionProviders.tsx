@@ -3,9 +3,11 @@ import { type PropsWithChildren, type ReactElement, useState } from "react";
 import { AdultGateProvider } from "@/shared/adultPin/AdultGateProvider";
 import { AudioFocus } from "@/shared/audio/AudioFocus";
 import { AudioFocusContext } from "@/shared/audio/AudioFocusContext";
+import { ImportFailureHost } from "@/shared/files/ImportFailureHost";
 import { PdfProcessorProvider } from "@/shared/pdf/PdfProcessorProvider";
 import { ProfileProvider } from "@/shared/profiles/ProfileProvider";
 import { SpeechProvider } from "@/shared/speech/SpeechProvider";
+import { TaskProgressHost } from "@/shared/tasks/TaskProgressHost";
 import { ConfirmationHost } from "@/ui/molecules/ConfirmationHost";
 import { SheetHost } from "@/ui/molecules/SheetHost";
 import { ToastHost } from "@/ui/molecules/ToastHost";
@@ -38,6 +40,8 @@ export function SessionProviders({ children }: PropsWithChildren): ReactElement 
 										<SheetHost>
 											{children}
 											<ConfirmationHost />
+											<TaskProgressHost />
+											<ImportFailureHost />
 										</SheetHost>
 									</AdultGateProvider>
 									<ToastHost />

@@ -3,10 +3,12 @@ import type { ReactElement } from "react";
 import type { ItemSummary } from "@/db/repositories/items";
 import { LearnersButton } from "@/features/adult/components/LearnersButton";
 import { useCopyToLearners } from "@/features/adult/hooks/useCopyToLearners";
+import { useOpenFile } from "@/features/files/hooks/useOpenFile";
 import { LibraryScreen } from "@/features/home/screens/LibraryScreen";
 
 export function LibraryTab(): ReactElement {
 	const navigation = useNavigation();
+	const openFile = useOpenFile();
 	const { getCopyActions, copySheet } = useCopyToLearners();
 
 	function openItem({ type, id }: ItemSummary): void {
@@ -25,7 +27,7 @@ export function LibraryTab(): ReactElement {
 				onNewDocument={() => navigation.navigate("Document", {})}
 				onNewWorkspace={() => navigation.navigate("Workspace", {})}
 				onNewVocabBar={() => navigation.navigate("VocabBarEditor", {})}
-				onOpenFile={() => undefined}
+				onOpenFile={openFile}
 			/>
 			{copySheet}
 		</>

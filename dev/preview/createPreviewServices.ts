@@ -7,6 +7,8 @@ import { createBackButton } from "./services/backButton";
 import { cryptography } from "./services/cryptography";
 import { openDatabase } from "./services/database";
 import { haptics, systemSettings } from "./services/deviceFeedback";
+import { fileExporter } from "./services/fileExporter";
+import { filePicker } from "./services/filePicker";
 import { fileStore } from "./services/fileStore";
 import { IframeEditorHost } from "./services/IframeEditorHost";
 import { imagePicker } from "./services/imagePicker";
@@ -33,6 +35,8 @@ export async function createPreviewServices(): Promise<PlatformServices> {
 		cryptography,
 		database: await openDatabase(),
 		EditorHost: IframeEditorHost,
+		fileExporter,
+		filePicker,
 		fileStore,
 		haptics,
 		imagePicker,

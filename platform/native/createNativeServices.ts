@@ -10,6 +10,8 @@ import { audioRecorder } from "./audioRecorder";
 import { backButton } from "./backButton";
 import { cryptography } from "./cryptography";
 import { openDatabase } from "./database";
+import { fileExporter } from "./fileExporter";
+import { filePicker } from "./filePicker";
 import { fileStore } from "./fileStore";
 import { haptics } from "./haptics";
 import { imagePicker } from "./imagePicker";
@@ -41,6 +43,8 @@ export function createNativeServices(): PlatformServices {
 		cryptography,
 		database: openDatabase(),
 		EditorHost: TenTapEditorHost,
+		fileExporter,
+		filePicker,
 		fileStore,
 		haptics,
 		imagePicker,

@@ -22,6 +22,6 @@ export class FileRejectedError extends Error {
 	}
 }
 
-export function assertFileSize(byteCount: number): void {
-	if (byteCount > MAX_FILE_MEGABYTES * BYTES_PER_MEGABYTE) throw new FileRejectedError("tooLarge");
+export function isOverSizeLimit(byteCount: number): boolean {
+	return byteCount > MAX_FILE_MEGABYTES * BYTES_PER_MEGABYTE;
 }

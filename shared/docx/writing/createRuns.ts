@@ -1,4 +1,4 @@
-import { ImageRun, type ParagraphChild, Tab, TextRun } from "docx";
+import { ImageRun, type IRunOptions, type ParagraphChild, Tab, TextRun } from "docx";
 import type { RichTextMarkType, RichTextNode } from "@/db/schema/richText";
 import type { EmbeddedPicture } from "../../text/EmbeddedPicture";
 
@@ -10,15 +10,11 @@ export function sanitiseXmlText(text: string): string {
 	return text.replace(INVALID_XML_CHARACTERS, " ");
 }
 
-function createTextRun({ text = "", marks = [] }: RichTextNode): TextRun {
+function createTextRuns({ text = "", marks = [] }: RichTextNode): TextRun[] {
 	// An explicit false would cancel the paragraph's style, such as a heading's bold.
 	const getMarkState = (type: RichTextMarkType): true | undefined =>
 		marks.some((mark) => mark.type === type) || undefined;
-	const segments = sanitiseXmlText(text)
-		.split(/(\t)/)
-		.filter((segment) => segment !== "");
-	return new TextRun({
-		children: segments.map((segment) => (segment === "\t" ? new Tab() : segment)),
+	const emphasis: IRunOptions = {
 		bold: getMarkState("bold"),
 		italics: getMarkState("italic"),
 		underline: getMarkState("underline") && { type: "single" },
@@ -26,7 +22,12 @@ function createTextRun({ text = "", marks = [] }: RichTextNode): TextRun {
 		highlight: getMarkState("highlight") && "yellow",
 		superScript: getMarkState("superscript"),
 		subScript: getMarkState("subscript"),
-	});
+	};
+	const segments = sanitiseXmlText(text).match(/\t|[^\t]+/g) ?? [];
+	return segments.map(
+		(segment) =>
+			new TextRun(segment === "\t" ? { ...emphasis, children: [new Tab()] } : { ...emphasis, text: segment }),
+	);
 }
 
 function createImageRun(
@@ -49,7 +50,7 @@ export function createRuns(
 	maxPictureWidth: number,
 ): ParagraphChild[] {
 	return nodes.flatMap((node): ParagraphChild[] => {
-		if (node.type === "text") return [createTextRun(node)];
+		if (node.type === "text") return createTextRuns(node);
 		if (node.type === "hardBreak") return [new TextRun({ break: 1 })];
 		const picture = picturesById.get(node.attrs?.pictureId ?? "");
 		return picture ? [createImageRun(picture, maxPictureWidth)] : [];
