@@ -14,6 +14,7 @@ export interface Edit extends PositionRange {
 }
 
 const SOURCE_META_KEY = "editSource";
+const CLIPBOARD_UI_EVENTS = ["cut", "paste", "drop"];
 
 /** Records where an edit came from, and starts a new undo step with it. */
 export function tagEdit(transaction: Transaction, source: EditSource): Transaction {
@@ -23,7 +24,7 @@ export function tagEdit(transaction: Transaction, source: EditSource): Transacti
 function getEditSource(transaction: Transaction): EditSource {
 	const isCommand =
 		isHistoryTransaction(transaction) ||
-		transaction.getMeta("uiEvent") ||
+		CLIPBOARD_UI_EVENTS.includes(transaction.getMeta("uiEvent")) ||
 		transaction.getMeta("appendedTransaction");
 	return transaction.getMeta(SOURCE_META_KEY) ?? (isCommand ? "command" : "key");
 }
