@@ -35,6 +35,7 @@ module.exports = {
 			displayName: "screens",
 			preset: "jest-expo",
 			testMatch: ["<rootDir>/**/*.test.tsx"],
+			transform: { "\\.bin$": "<rootDir>/test/binaryAssetTransformer.js" },
 			setupFiles: ["<rootDir>/test/setupNativeLibraries.js"],
 		},
 		{

@@ -11,6 +11,7 @@ import { FakeFilePicker } from "./fakes/FakeFilePicker";
 import { FakePdfPage } from "./fakes/FakePdfPage";
 import { FakePrinter } from "./fakes/FakePrinter";
 import { FakeSpeechSynthesizer } from "./fakes/FakeSpeechSynthesizer";
+import { fakeAssetReader } from "./fakes/fakeAssetReader";
 import {
 	FakeAudioPlayer,
 	FakeAudioRecorder,
@@ -31,7 +32,7 @@ export async function createFakeServices(overrides = {}) {
 		// A test that makes requests passes the address of a server that it started.
 		apiUrl: "unconfigured:",
 		regionCode: "GB",
-		assetReader: { readBytes: async () => new Uint8Array() },
+		assetReader: fakeAssetReader,
 		audioPlayer: new FakeAudioPlayer(),
 		audioRecorder: new FakeAudioRecorder(),
 		backButton: new FakeBackButton(),
