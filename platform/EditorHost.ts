@@ -13,5 +13,5 @@ export interface EditorHostProps {
 	onMessage(data: string): void;
 }
 
-/** Runs the page built from webviews/editor, on a transparent background. The page can restart at any time. */
+/** Runs the page built from webviews/editor, on a transparent background. It may suspend, and the page may restart. */
 export type EditorHost = ComponentType<EditorHostProps>;

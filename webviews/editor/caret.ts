@@ -19,7 +19,7 @@ function drawCaret(view: EditorView): PluginView {
 	}
 
 	const resizeObserver = new ResizeObserver(updateCaret);
-	resizeObserver.observe(view.dom);
+	resizeObserver.observe(view.dom, { box: "border-box" });
 	const unsubscribe = obstructionsStore.subscribe(updateCaret);
 	document.fonts.addEventListener("loadingdone", updateCaret);
 	return {

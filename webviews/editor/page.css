@@ -25,8 +25,9 @@ body {
 .ProseMirror {
 	box-sizing: border-box;
 	min-height: 100%;
-	padding: calc(var(--inset-top, 0px) + 16px) max(18px, (100% - 35em) / 2)
-		calc(var(--inset-bottom, 0px) + 24px);
+	padding: calc(var(--inset-top, 0px) + 16px) max(18px, (100% - 35em) / 2) 0;
+	/* A border, because TenTap overwrites this element's bottom padding on Android. */
+	border-bottom: calc(var(--inset-bottom, 0px) + 24px) solid transparent;
 	outline: none;
 	caret-color: var(--text-colour);
 }

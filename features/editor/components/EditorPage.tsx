@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, Suspense } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
 import { useStore } from "zustand";
@@ -20,7 +20,9 @@ export function EditorPage({ editor }: { editor: EditorController }): ReactEleme
 	const hasFailed = useStore(editor.store, (state) => state.status === "failed");
 	return (
 		<View style={[styles.page, styles.topCorners, isWide && styles.bottomCorners, { backgroundColor }]}>
-			<EditorHost ref={editor.hostRef} autoFocus={editor.autoFocus} onMessage={editor.receiveMessage} />
+			<Suspense>
+				<EditorHost ref={editor.hostRef} autoFocus={editor.autoFocus} onMessage={editor.receiveMessage} />
+			</Suspense>
 			{hasFailed && (
 				<View style={styles.failure}>
 					<EmptyState

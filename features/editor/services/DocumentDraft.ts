@@ -10,6 +10,7 @@ import {
 } from "@/db/repositories/documents";
 import { findVocabBar } from "@/db/repositories/vocabBars";
 import { findWorksheet } from "@/db/repositories/worksheets";
+import type { Document } from "@/db/schema/documents";
 import type { RichTextNode } from "@/db/schema/richText";
 import type { PlatformServices } from "@/platform/PlatformServices";
 import { createBodyColumns, createPlainBody } from "@/shared/text/richText";
@@ -56,24 +57,19 @@ export class DocumentDraft {
 	/** Throws when the write fails. */
 	saveBody(body: RichTextNode): void {
 		this.body = body;
-		if (!this.isStoredStore.getState()) {
-			if (hasContent(body)) this.ensureStored();
-			return;
-		}
-		updateDocument(this.dependencies.database, this.detailsStore.getState().id, this.createContentColumns());
+		if (this.isStoredStore.getState()) this.updateRow(this.createContentColumns());
+		else if (hasContent(body)) this.ensureStored();
 	}
 
 	/** Leaves `updatedAt` unchanged. A document without a row keeps `columns` for its first save. */
 	updateColumns(columns: DocumentColumns): void {
-		if (this.isStoredStore.getState())
-			updateDocument(this.dependencies.database, this.detailsStore.getState().id, columns);
-		this.detailsStore.setState(columns);
+		if (this.isStoredStore.getState()) this.updateRow(columns);
+		else this.detailsStore.setState(columns);
 	}
 
 	rename(title: string): void {
 		this.ensureStored();
-		const changes = { title, hasCustomTitle: true, updatedAt: Date.now() };
-		updateDocument(this.dependencies.database, this.detailsStore.getState().id, changes);
+		this.updateRow({ title, hasCustomTitle: true, updatedAt: Date.now() });
 	}
 
 	/** Creates the row of a new document, so that other rows can refer to it. */
