@@ -7,6 +7,10 @@ export class EditorDriver {
 		this.page = app.page;
 		this.frame = app.page.locator('iframe[title="Editor"]:visible').last().contentFrame();
 		this.textBox = this.frame.getByRole("textbox");
+		this.predictor = app.page.getByRole("region", { name: "Word predictor" });
+		this.suggestions = this.predictor
+			.getByRole("group", { name: "Suggestions" })
+			.getByRole("button", { name: /^\S+$/ });
 	}
 
 	/** Starts from the Library, and returns once the new document accepts keys. */
@@ -32,6 +36,10 @@ export class EditorDriver {
 
 	async expectText(expectedText) {
 		await expect.poll(() => this.getText()).toBe(expectedText);
+	}
+
+	async waitUntilSaved() {
+		await this.page.getByText(/^Saved/).waitFor();
 	}
 
 	/** Pastes `dataByType`, such as `{ "text/plain": "lava" }`, as if another app had copied it. */

@@ -1,6 +1,7 @@
 import Constants from "expo-constants";
 import { randomUUID } from "expo-crypto";
 import { getLocales } from "expo-localization";
+import { lazy } from "react";
 import { createMMKV } from "react-native-mmkv";
 import type { PlatformServices } from "../PlatformServices";
 import { resolveApiUrl } from "./apiUrl";
@@ -25,7 +26,9 @@ import { printer } from "./printer";
 import { createSpeechRecognizer } from "./speechRecognizer";
 import { createSpeechSynthesizer } from "./speechSynthesizer";
 import { systemSettings } from "./systemSettings";
-import { TenTapEditorHost } from "./TenTapEditorHost";
+
+// TenTap evaluates Tiptap and ProseMirror when it is imported, so it loads with the first editor.
+const EditorHost = lazy(async () => ({ default: (await import("./TenTapEditorHost")).TenTapEditorHost }));
 
 export function createNativeServices(): PlatformServices {
 	return {
@@ -42,7 +45,7 @@ export function createNativeServices(): PlatformServices {
 		backButton,
 		cryptography,
 		database: openDatabase(),
-		EditorHost: TenTapEditorHost,
+		EditorHost,
 		fileExporter,
 		filePicker,
 		fileStore,

@@ -1,11 +1,10 @@
-import { useNavigation, usePreventRemove } from "@react-navigation/native";
+import { useNavigation } from "@react-navigation/native";
 import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { AppState } from "react-native";
-import { useStore } from "zustand";
-import { requestConfirmation } from "@/ui/molecules/ConfirmationHost";
 import { showToast } from "@/ui/molecules/ToastHost";
 import { Autosave } from "./Autosave";
+import { useLeaveConfirmation } from "./useLeaveConfirmation";
 
 /**
  * Returns a stable Autosave that also flushes on leaving the screen or the foreground, and on unmount.
@@ -31,19 +30,6 @@ export function useAutosave<Value>(saveValue: (value: Value) => void): Autosave<
 		};
 	}, [autosave, navigation, t]);
 
-	const hasFailed = useStore(autosave.statusStore, (status) => status === "failed");
-	usePreventRemove(hasFailed, async ({ data }) => {
-		const canLeave =
-			autosave.flush() ||
-			(await requestConfirmation({
-				title: t("save.leaveTitle"),
-				message: t("save.leaveMessage"),
-				confirmLabel: t("save.leave"),
-				cancelLabel: t("save.stay"),
-				isDestructive: true,
-			}));
-		if (canLeave) navigation.dispatch(data.action);
-	});
-
+	useLeaveConfirmation(autosave);
 	return autosave;
 }

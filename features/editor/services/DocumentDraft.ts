@@ -102,10 +102,12 @@ export class DocumentDraft {
 		return this.isNew && this.isStoredStore.getState() && !isInUse;
 	}
 
-	private createContentColumns(): ReturnType<typeof createBodyColumns> & {
-		title: string;
-		updatedAt: number;
-	} {
+	private updateRow(changes: Partial<Document>): void {
+		updateDocument(this.dependencies.database, this.detailsStore.getState().id, changes);
+		this.refreshDetails();
+	}
+
+	private createContentColumns(): Pick<Document, "body" | "plainText" | "wordCount" | "title" | "updatedAt"> {
 		const bodyColumns = createBodyColumns(this.body);
 		const { title, hasCustomTitle } = this.detailsStore.getState();
 		return {
