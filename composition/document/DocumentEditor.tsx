@@ -7,6 +7,8 @@ import type { DocumentDraft } from "@/features/editor/services/DocumentDraft";
 import { SaveFailureNotice } from "@/shared/autosave/SaveFailureNotice";
 import { Screen } from "@/ui/molecules/Screen";
 import { ToolbarButton } from "@/ui/molecules/ToolbarButton";
+import { AnswerLayer } from "../reader/AnswerLayer";
+import { useDocumentWorksheet } from "../reader/useDocumentWorksheet";
 import { WritingArea } from "../writing/WritingArea";
 import { DocumentMenu } from "./DocumentMenu";
 import { DocumentTopBar } from "./DocumentTopBar";
@@ -16,6 +18,7 @@ export function DocumentEditor({ draft }: { draft: DocumentDraft }): ReactElemen
 	const session = useDocumentSession(draft);
 	const { editor, isReadOnly } = session;
 	const exitScreen = useEditorExit(editor);
+	const worksheet = useDocumentWorksheet(session);
 	const [isMenuOpen, setIsMenuOpen] = useState(false);
 	const [isFindOpen, setIsFindOpen] = useState(false);
 
@@ -27,25 +30,33 @@ export function DocumentEditor({ draft }: { draft: DocumentDraft }): ReactElemen
 	}
 
 	return (
-		<Screen isFullBleed hasOwnBottomInset>
-			{isFindOpen ? (
-				<FindBar editor={editor} canReplace={!isReadOnly} onClose={() => setIsFindOpen(false)} />
-			) : (
-				<DocumentTopBar session={session} onBack={exitScreen} />
-			)}
-			<SaveFailureNotice autosave={session.autosave} />
-			<WritingArea
-				editor={editor}
-				recordEvent={session.recordEvent}
-				isReadOnly={isReadOnly}
-				toolbarButtons={<ToolbarButton icon="dots-horizontal" label={t("toolbar.menu")} onPress={openMenu} />}
-			/>
-			<DocumentMenu
-				session={session}
-				isVisible={isMenuOpen}
-				onClose={() => setIsMenuOpen(false)}
-				onFind={() => setIsFindOpen(true)}
-			/>
-		</Screen>
+		<AnswerLayer reader={worksheet.reader} recordEvent={worksheet.recordAnswerEvent}>
+			<Screen isFullBleed hasOwnBottomInset>
+				{isFindOpen ? (
+					<FindBar editor={editor} canReplace={!isReadOnly} onClose={() => setIsFindOpen(false)} />
+				) : (
+					<DocumentTopBar session={session} onBack={exitScreen} />
+				)}
+				<SaveFailureNotice autosave={session.autosave} />
+				<WritingArea
+					editor={editor}
+					recordEvent={session.recordEvent}
+					isReadOnly={isReadOnly || worksheet.isFullScreen}
+					renderPage={worksheet.renderPage}
+					toolbarButtons={
+						<>
+							{worksheet.toolbarButton}
+							<ToolbarButton icon="dots-horizontal" label={t("toolbar.menu")} onPress={openMenu} />
+						</>
+					}
+				/>
+				<DocumentMenu
+					session={session}
+					isVisible={isMenuOpen}
+					onClose={() => setIsMenuOpen(false)}
+					onFind={() => setIsFindOpen(true)}
+				/>
+			</Screen>
+		</AnswerLayer>
 	);
 }

@@ -10,6 +10,7 @@ import { FontSettingsScreen } from "@/features/settings/screens/FontSettingsScre
 import { MyWordsScreen } from "@/features/spelling/screens/MyWordsScreen";
 import type { RootRoutes } from "@/shared/navigation/routes";
 import { DocumentScreen } from "../document/DocumentScreen";
+import { ReaderScreen } from "../reader/ReaderScreen";
 import { WorkspaceRoute } from "../workspace/WorkspaceRoute";
 import { TabNavigator } from "./TabNavigator";
 
@@ -23,6 +24,7 @@ export function RootNavigator(): ReactElement {
 			<Stack.Screen name="Document" component={DocumentScreen} />
 			{/* The iOS back swipe would compete with panning the canvas. */}
 			<Stack.Screen name="Workspace" component={WorkspaceRoute} options={{ gestureEnabled: false }} />
+			<Stack.Screen name="Reader" component={ReaderScreen} options={{ gestureEnabled: false }} />
 			<Stack.Screen name="FontSettings" component={FontSettingsScreen} />
 			<Stack.Screen name="ColourSettings" component={ColourSettingsScreen} />
 			<Stack.Screen name="MyWords" component={MyWordsScreen} />

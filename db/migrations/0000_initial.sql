@@ -116,6 +116,8 @@ CREATE TABLE `worksheets` (
 	`fieldCount` integer DEFAULT 0 NOT NULL,
 	`fieldValues` text DEFAULT '{}' NOT NULL,
 	`answerBoxes` text DEFAULT '[]' NOT NULL,
+	`writtenFieldNames` text DEFAULT '[]' NOT NULL,
+	`viewMode` text DEFAULT 'page' NOT NULL,
 	`readingPosition` text,
 	`updatedAt` integer NOT NULL,
 	FOREIGN KEY (`profileId`) REFERENCES `profiles`(`id`) ON UPDATE no action ON DELETE cascade

@@ -6,6 +6,7 @@ import { vocabBars, vocabTabs } from "../schema/vocabBars";
 import { type Worksheet, worksheets } from "../schema/worksheets";
 import { cells, workspaces } from "../schema/workspaces";
 import { createSearchPatterns } from "../searchPattern";
+import { matchAnswerDocument } from "./answers";
 
 /** An item is a top-level record that the Library lists. */
 export type ItemSummary = { id: string; title: string; updatedAt: number } & (
@@ -101,11 +102,6 @@ export function listItems(database: AppDatabase, profileId: string, query = ""):
 	return [...documentItems, ...workspaceItems, ...barItems, ...worksheetItems].sort(
 		(first, second) => second.updatedAt - first.updatedAt,
 	);
-}
-
-/** Selects the document that holds a worksheet's answers. */
-function matchAnswerDocument(worksheetId: string): SQL | undefined {
-	return and(eq(documents.worksheetId, worksheetId), eq(documents.format, "pdf"));
 }
 
 export function renameItem(database: AppDatabase, { type, id }: ItemReference, title: string): void {

@@ -33,6 +33,11 @@ export const worksheets = sqliteTable(
 		fieldCount: integer().notNull().default(0),
 		fieldValues: text({ mode: "json" }).$type<Record<string, string>>().notNull().default({}),
 		answerBoxes: text({ mode: "json" }).$type<AnswerBox[]>().notNull().default([]),
+		/** The keys of `fieldValues` that hold writing, as opposed to a tick or a choice. */
+		writtenFieldNames: text({ mode: "json" }).$type<string[]>().notNull().default([]),
+		viewMode: text({ enum: ["page", "text"] })
+			.notNull()
+			.default("page"),
 		readingPosition: text({ mode: "json" }).$type<ReadingPosition>(),
 		updatedAt: integer().notNull(),
 	},

@@ -78,6 +78,8 @@ export async function importFile(
 		...counts,
 		fieldValues: {},
 		answerBoxes: [],
+		writtenFieldNames: [],
+		viewMode: "page",
 		readingPosition: null,
 		updatedAt: Date.now(),
 	};

@@ -6,7 +6,6 @@ import { type PdfPageApi, type PdfPageEvents, READY_MESSAGE, RPC_OPTIONS } from 
 
 interface PdfWebViewProps {
 	label: string;
-	/** Read once per page load. */
 	events?: PdfPageEvents;
 	/** Called after each page load. Calls to an earlier page reject. */
 	onConnect(page: PdfPageApi): void;
@@ -19,11 +18,14 @@ export function PdfWebView({ label, events, onConnect, onError }: PdfWebViewProp
 	const hostRef = useRef<PdfHostHandle>(null);
 	const listenerRef = useRef<(data: string) => void>(null);
 	const connectionRef = useRef<{ $close(): void }>(null);
+	// birpc keeps this object, so it is updated in place.
+	const eventsRef = useRef<Partial<PdfPageEvents>>({});
+	useEffect(() => void Object.assign(eventsRef.current, events));
 	useEffect(() => () => connectionRef.current?.$close(), []);
 
 	function connectPage(): void {
 		connectionRef.current?.$close();
-		const connection = createBirpc<PdfPageApi, Partial<PdfPageEvents>>(events ?? {}, {
+		const connection = createBirpc<PdfPageApi, Partial<PdfPageEvents>>(eventsRef.current, {
 			...RPC_OPTIONS,
 			post: (data) => hostRef.current?.postMessage(data),
 			on: (listener) => {

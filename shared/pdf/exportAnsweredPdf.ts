@@ -1,5 +1,5 @@
-import i18next from "i18next";
 import type { Worksheet } from "@/db/schema/worksheets";
+import { i18next } from "@/locales/i18n";
 import type { FileStore } from "@/platform/FileStore";
 import type { FilledPdf, PdfProcessor, PdfTaskOptions } from "./PdfProcessor";
 

@@ -39,7 +39,7 @@ export interface AnswerField extends AnswerBox {
 	options?: { value: string; label: string }[];
 }
 
-export type ViewMode = "page" | "text";
+export type ViewMode = Worksheet["viewMode"];
 export type Direction = 1 | -1;
 
 export interface ViewerAppearance {
@@ -81,8 +81,26 @@ export interface ViewerLocation {
 	hasText: boolean;
 }
 
+export interface QuestionImage {
+	uri: string;
+	aspectRatio: number;
+}
+
+/** Functions that exist once `openFile` has resolved. */
+export interface ViewerApi {
+	revealPosition(position: ReadingPosition): Promise<void>;
+	revealField(field: AnswerBox): Promise<void>;
+	/** Forwards, finds the first sentence that ends after `position`. Backwards, the last that starts before it. */
+	findSentence(position: ReadingPosition, direction: Direction): Promise<Sentence | null>;
+	/** Finds the next or previous text field or answer box. */
+	findAdjacentField(field: AnswerBox, direction: Direction): Promise<AnswerField | null>;
+	describeBox(box: AnswerBox): Promise<AnswerField>;
+	/** Draws the part of the page that leads up to `field`. */
+	renderQuestionImage(field: AnswerBox): Promise<QuestionImage>;
+}
+
 /** Functions that the app calls in the page. */
-export interface PdfPageApi {
+export interface PdfPageApi extends ViewerApi {
 	/** Uploads part of a file. `inspectPdf`, `fillPdf` and `openFile` each consume the chunks uploaded so far. */
 	appendChunk(base64: string): Promise<void>;
 	inspectPdf(): Promise<PdfInspection>;
@@ -92,15 +110,6 @@ export interface PdfPageApi {
 	/** Shows a PDF or a UTF-8 HTML fragment, and resolves to its page count. */
 	openFile(format: "pdf" | "html", position: ReadingPosition): Promise<number>;
 	updateState(changes: Partial<ViewerState>): Promise<void>;
-	revealPosition(position: ReadingPosition): Promise<void>;
-	revealField(field: AnswerBox): Promise<void>;
-	/** Forwards, finds the first sentence that ends after `position`. Backwards, the last that starts before it. */
-	findSentence(position: ReadingPosition, direction: Direction): Promise<Sentence | null>;
-	/** Finds the next or previous text field or answer box. */
-	findAdjacentField(field: AnswerBox, direction: Direction): Promise<AnswerField | null>;
-	describeBox(box: AnswerBox): Promise<AnswerField>;
-	/** Draws the part of the page that leads up to `field`. */
-	renderQuestionImage(field: AnswerBox): Promise<{ uri: string; aspectRatio: number }>;
 }
 
 /** Notifications that the page sends to the app. */

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import type { IconName } from "../atoms/Icon";
 import { ListRow } from "./ListRow";
 import { RowGroup } from "./RowGroup";
@@ -18,12 +18,15 @@ interface MenuSheetProps {
 	title: string;
 	caption?: string;
 	actions: MenuAction[];
+	/** Controls above the actions. */
+	children?: ReactNode;
 }
 
 /** A list of actions. Choosing one closes the sheet. */
-export function MenuSheet({ actions, ...sheetProps }: MenuSheetProps): ReactElement {
+export function MenuSheet({ actions, children, ...sheetProps }: MenuSheetProps): ReactElement {
 	return (
 		<Sheet {...sheetProps}>
+			{children}
 			<RowGroup isPlain>
 				{actions.map((action) => (
 					<ListRow

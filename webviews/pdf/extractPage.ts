@@ -1,4 +1,6 @@
 import type { PDFDocumentProxy, PDFPageProxy, TextContent } from "pdfjs-dist/types/src/display/api";
+import { getFrameBounds } from "./model/bounds";
+import { isTickField } from "./model/locateFields";
 import type { PageContent } from "./model/pageContent";
 import { buildParagraphs } from "./model/paragraphs";
 import { markRunningHeaders } from "./model/runningHeaders";
@@ -31,11 +33,16 @@ async function extractPage(pdf: PDFDocumentProxy, pageIndex: number): Promise<Pa
 		page.getAnnotations(),
 	]);
 	const runs = collectTextRuns(textContent, structTree, (x, y) => viewport.convertToViewportPoint(x, y));
+	const fields = collectFields(annotations, pageIndex, viewport);
+	const fieldAreas = fields.map((field) => ({
+		bounds: getFrameBounds(field, viewport),
+		isTick: isTickField(field),
+	}));
 	return {
 		width: viewport.width,
 		height: viewport.height,
-		paragraphs: buildParagraphs(runs),
-		fields: collectFields(annotations, pageIndex, viewport),
+		paragraphs: buildParagraphs(runs, fieldAreas),
+		fields,
 	};
 }
 

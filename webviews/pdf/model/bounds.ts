@@ -1,4 +1,5 @@
-import type { Bounds, TextRun } from "./pageContent";
+import type { BoxFrame } from "@/shared/pdf/answers";
+import type { Bounds, PageSize, TextRun } from "./pageContent";
 
 /** The share of the font size that letters reach above and below the baseline. */
 const ASCENT = 0.8;
@@ -19,6 +20,10 @@ export function getRunBounds(runs: TextRun[]): Bounds {
 		}
 	}
 	return bounds;
+}
+
+export function getFrameBounds({ x, y, w, h }: BoxFrame, { width, height }: PageSize): Bounds {
+	return { left: x * width, top: y * height, right: (x + w) * width, bottom: (y + h) * height };
 }
 
 export function isSameColumn(first: Bounds, second: Bounds): boolean {

@@ -23,6 +23,8 @@ export interface TextRun {
 	hasSpaceBefore: boolean;
 	/** The structure element that holds the run, in a tagged PDF. */
 	block?: { isHeading: boolean };
+	/** The Figure or Formula element that holds the run. Only its identity matters. */
+	figure?: object;
 }
 
 export interface Paragraph {

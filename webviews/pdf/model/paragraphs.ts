@@ -1,8 +1,15 @@
-import { getRunBounds, isSameColumn, isSameRow } from "./bounds";
+import { getRunBounds, isSameRow } from "./bounds";
+import { lineariseFormulas } from "./formulas";
 import { buildLines, isSameDirection, LIST_MARKER, type Line } from "./lines";
-import type { Paragraph, TextRun } from "./pageContent";
+import type { Bounds, Paragraph, TextRun } from "./pageContent";
+import { sortParagraphs } from "./readingOrder";
 import { convertScripts } from "./scripts";
 import { joinRuns } from "./textRuns";
+
+interface FieldArea {
+	bounds: Bounds;
+	isTick: boolean;
+}
 
 // Distances are multiples of the font size.
 const MAX_LINE_PITCH = 1.65;
@@ -43,9 +50,9 @@ function joinLines(lines: Line[]): TextRun[] {
 	return runs;
 }
 
-/** Returns the font size of the page's median character. */
+/** Returns the 75th percentile of the characters' font sizes, which long footnotes do not lower. */
 function getBodyFontSize(runs: TextRun[]): number {
-	let remainingLength = runs.reduce((sum, run) => sum + run.text.length, 0) / 2;
+	let remainingLength = runs.reduce((sum, run) => sum + run.text.length, 0) * 0.75;
 	for (const run of [...runs].sort((first, second) => first.fontSize - second.fontSize)) {
 		remainingLength -= run.text.length;
 		if (remainingLength <= 0) return run.fontSize;
@@ -62,33 +69,29 @@ function createParagraph(lines: Line[], bodyFontSize: number): Paragraph {
 	return { text, runs, role: isHeading ? "heading" : "body", bounds: getRunBounds(runs) };
 }
 
-/** Keeps the source order, which follows columns, except that a paragraph precedes any paragraph directly below it. */
-function sortParagraphs(paragraphs: Paragraph[]): Paragraph[] {
-	const sorted: Paragraph[] = [];
-	let index = -1;
-	for (const paragraph of paragraphs) {
-		const { bounds } = paragraph;
-		const previous = sorted[index]?.bounds;
-		if (previous && isSameRow(previous, bounds) && previous.right <= bounds.left) {
-			index++;
-		} else {
-			const belowIndex = sorted.findIndex(
-				(other) => other.bounds.top >= bounds.bottom && isSameColumn(other.bounds, bounds),
-			);
-			index = belowIndex === -1 ? sorted.length : belowIndex;
-		}
-		sorted.splice(index, 0, paragraph);
-	}
-	return sorted;
+/** A checkbox's label starts a paragraph, and a line with any field ends one unless the field is a checkbox. */
+function isSplitByField(previous: Line, line: Line, fields: FieldArea[]): boolean {
+	const findRowField = ({ runs }: Line): FieldArea | undefined => {
+		const lineBounds = getRunBounds(runs);
+		return fields.find(({ bounds }) => isSameRow(bounds, lineBounds));
+	};
+	const [previousField, field] = [previous, line].map(findRowField);
+	return previousField !== field && (field?.isTick === true || previousField?.isTick === false);
 }
 
 /** Builds a page's paragraphs in reading order, from structure tags where runs have them and from geometry elsewhere. */
-export function buildParagraphs(runs: TextRun[]): Paragraph[] {
+export function buildParagraphs(runs: TextRun[], fields: FieldArea[] = []): Paragraph[] {
 	const groups: Line[][] = [];
-	for (const line of buildLines(runs).map(convertScripts)) {
+	for (const line of buildLines(lineariseFormulas(runs)).map(convertScripts)) {
 		const group = groups.at(-1);
 		const previous = group?.at(-1);
-		if (group && previous && isParagraphContinuation(previous, line)) group.push(line);
+		if (
+			group &&
+			previous &&
+			isParagraphContinuation(previous, line) &&
+			!isSplitByField(previous, line, fields)
+		)
+			group.push(line);
 		else groups.push([line]);
 	}
 	const bodyFontSize = getBodyFontSize(runs);

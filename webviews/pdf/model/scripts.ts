@@ -1,6 +1,6 @@
 import type { Line } from "./lines";
 import type { TextRun } from "./pageContent";
-import { joinRuns } from "./textRuns";
+import { getExtent, joinRuns } from "./textRuns";
 
 const PLAIN_CHARACTERS = "0123456789+-−–";
 const SCRIPTS = {
@@ -39,8 +39,9 @@ export function convertScripts(line: Line): Line {
 	}
 	const runs = groups.map(({ script, first, runs }) => {
 		if (!script) return first;
-		const endX = Math.max(...runs.map((run) => run.x + run.width));
-		return { ...first, text: formatScript(joinRuns(runs), script), width: endX - first.x };
+		// A script can have scripts of its own.
+		const text = joinRuns(convertScripts({ ...line, y: first.y, fontSize: first.fontSize, runs }).runs);
+		return { ...first, ...getExtent(runs), text: formatScript(text, script) };
 	});
 	return { ...line, runs };
 }

@@ -11,22 +11,24 @@ const HEADING_ROLE_PATTERN = /^(H\d?|Title)$/;
 // Control characters, and the private-use code points of symbol fonts, which no voice or other font knows.
 const UNREADABLE_PATTERN = /[\p{Cc}\p{Co}]/gu;
 
-type ContentTag = Pick<TextRun, "block"> & { order: number };
+type Ancestors = Pick<TextRun, "block" | "figure">;
+type ContentTag = Ancestors & { order: number };
 
-/** Maps each marked-content ID to its block and its index in the logical reading order. */
+/** Maps each marked-content ID to its ancestors and its index in the logical reading order. */
 function indexStructTree(root: StructTreeNode | null): Map<string, ContentTag> {
 	const tags = new Map<string, ContentTag>();
-	function visitNode(node: StructTreeNode | StructTreeContent, parentBlock: TextRun["block"]): void {
+	function visitNode(node: StructTreeNode | StructTreeContent, { block, figure }: Ancestors): void {
 		if (!("role" in node)) {
-			tags.set(node.id, { order: tags.size, block: parentBlock });
+			tags.set(node.id, { order: tags.size, block, figure });
 			return;
 		}
-		const block = BLOCK_ROLE_PATTERN.test(node.role)
-			? { isHeading: HEADING_ROLE_PATTERN.test(node.role) }
-			: parentBlock;
-		for (const child of node.children) visitNode(child, block);
+		const ancestors = {
+			block: BLOCK_ROLE_PATTERN.test(node.role) ? { isHeading: HEADING_ROLE_PATTERN.test(node.role) } : block,
+			figure: node.role === "Figure" || node.role === "Formula" ? node : figure,
+		};
+		for (const child of node.children) visitNode(child, ancestors);
 	}
-	if (root) visitNode(root, undefined);
+	if (root) visitNode(root, {});
 	return tags;
 }
 
@@ -78,6 +80,7 @@ export function collectTextRuns(
 				fontFamily: styles[item.fontName]?.fontFamily ?? "sans-serif",
 				hasSpaceBefore: hasPendingSpace || text.startsWith(" "),
 				block: tag?.block,
+				figure: tag?.figure,
 			};
 			entries.push({ order: tag?.order ?? tags.size, run });
 		}
@@ -88,4 +91,10 @@ export function collectTextRuns(
 
 export function joinRuns(runs: TextRun[]): string {
 	return runs.map((run, index) => (index > 0 && run.hasSpaceBefore ? ` ${run.text}` : run.text)).join("");
+}
+
+/** The stretch of the baseline that `runs` cover together. */
+export function getExtent(runs: TextRun[]): Pick<TextRun, "x" | "width"> {
+	const x = Math.min(...runs.map((run) => run.x));
+	return { x, width: Math.max(...runs.map((run) => run.x + run.width)) - x };
 }
