@@ -5,6 +5,7 @@ import { EditorPage } from "@/features/editor/components/EditorPage";
 import { SpeakButton } from "@/features/editor/components/SpeakButton";
 import { useReadBack } from "@/features/editor/hooks/useReadBack";
 import type { EditorController } from "@/features/editor/services/EditorController";
+import { SpellingSupport } from "@/features/spelling/components/SpellingSupport";
 import type { RecordWritingEvent } from "@/shared/events/useWritingEventRecorder";
 import { useAllowedTools } from "@/shared/tools/AllowedToolsContext";
 import { Toolbar } from "@/ui/molecules/Toolbar";
@@ -28,6 +29,7 @@ interface WritingAreaProps {
 export function WritingArea({
 	editor,
 	recordEvent,
+	isReadOnly,
 	renderPage,
 	toolbarButtons,
 }: WritingAreaProps): ReactElement {
@@ -39,6 +41,7 @@ export function WritingArea({
 	const page = (
 		<View style={styles.fill}>
 			<EditorPage editor={editor} />
+			{allowedTools.spell && !isReadOnly && <SpellingSupport editor={editor} recordEvent={recordEvent} />}
 		</View>
 	);
 	return (

@@ -2,7 +2,9 @@ import { writeFileSync } from "node:fs";
 import path from "node:path";
 import { Lexicon } from "@/shared/lexicon/Lexicon";
 import { buildLexicon } from "./buildLexicon";
+import { buildMeanings } from "./buildMeanings";
 import { buildNgramModel } from "./buildNgramModel";
+import { buildSoundIndex } from "./buildSoundIndex";
 import { readCorpus } from "./corpus";
 import { LANGUAGE_DIRECTORY } from "./readLanguageData";
 
@@ -16,6 +18,8 @@ async function buildLanguageData(corpusDirectory: string): Promise<void> {
 	const corpus = readCorpus(corpusDirectory);
 	const lexicon = new Lexicon(writeLanguageFile("lexicon.bin", await buildLexicon(corpus, corpusDirectory)));
 	writeLanguageFile("ngrams.bin", buildNgramModel(corpus, lexicon));
+	writeLanguageFile("sounds.bin", buildSoundIndex(lexicon));
+	writeLanguageFile("meanings.bin", buildMeanings(lexicon));
 }
 
 const corpusDirectory = process.argv[2];

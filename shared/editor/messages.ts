@@ -1,6 +1,7 @@
 import type { Picture } from "@/db/schema/media";
 import type { RichTextNode } from "@/db/schema/richText";
 import type { WritingEventType } from "@/db/schema/writingEvents";
+import type { SpellingCommand, SpellingEvent } from "../spelling/spellingMessages";
 import type { CaretContext, InsertionSource } from "../text/TextTarget";
 import type { TextRange } from "../text/words";
 import type { MessageBridge } from "./MessageBridge";
@@ -78,6 +79,7 @@ export type PageSetting =
 /** From the app to the page. */
 export type EditorCommand =
 	| PageSetting
+	| SpellingCommand
 	| ({ type: "load" } & LoadOptions)
 	| { type: "flush"; requestId: number }
 	| { type: "focus" }
@@ -104,6 +106,7 @@ export type EditorCommand =
 
 /** From the page to the app. */
 export type EditorEvent =
+	| SpellingEvent
 	| { type: "ready" }
 	| { type: "loaded" }
 	| { type: "loadFailed" }

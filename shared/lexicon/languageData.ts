@@ -1,12 +1,16 @@
+import { MeaningTable } from "../spelling/MeaningTable";
+import { SoundIndex } from "../spelling/SoundIndex";
 import { Lexicon } from "./Lexicon";
 import { NgramModel } from "./NgramModel";
 
 /** The files in assets/language, without their extension. */
-export type LanguageFileName = "lexicon" | "ngrams";
+export type LanguageFileName = "lexicon" | "ngrams" | "sounds" | "meanings";
 
 export interface LanguageData {
 	lexicon: Lexicon;
 	ngramModel: NgramModel;
+	soundIndex: SoundIndex;
+	meanings: MeaningTable;
 }
 
 /** Wraps the files' bytes without parsing them. Throws if a file is truncated. */
@@ -15,5 +19,7 @@ export function createLanguageData(getFileBytes: (name: LanguageFileName) => Uin
 	return {
 		lexicon,
 		ngramModel: new NgramModel(getFileBytes("ngrams"), lexicon),
+		soundIndex: new SoundIndex(getFileBytes("sounds"), lexicon),
+		meanings: new MeaningTable(getFileBytes("meanings")),
 	};
 }

@@ -1,12 +1,14 @@
 import { type UseQueryOptions, useQuery } from "@tanstack/react-query";
 import { useMemo } from "react";
 import lexicon from "@/assets/language/lexicon.bin";
+import meanings from "@/assets/language/meanings.bin";
 import ngrams from "@/assets/language/ngrams.bin";
+import sounds from "@/assets/language/sounds.bin";
 import type { AssetReader } from "@/platform/AssetReader";
 import { usePlatform } from "@/platform/PlatformContext";
 import { createLanguageData, type LanguageData, type LanguageFileName } from "./languageData";
 
-const ASSET_IDS: Record<LanguageFileName, number> = { lexicon, ngrams };
+const ASSET_IDS: Record<LanguageFileName, number> = { lexicon, ngrams, sounds, meanings };
 
 export type LanguageDataState =
 	{ status: "loading" } | { status: "failed"; retry(): void } | { status: "ready"; data: LanguageData };

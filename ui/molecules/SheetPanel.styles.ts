@@ -22,5 +22,14 @@ export const useStyles = createThemedStyles((colours) => ({
 	},
 	content: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
 	header: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
+	footer: {
+		position: "absolute",
+		left: 0,
+		right: 0,
+		bottom: 0,
+		paddingTop: SPACING.md,
+		paddingHorizontal: SPACING.lg,
+		backgroundColor: colours.surface,
+	},
 	titles: { flex: 1 },
 }));

@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
-import { type ReactElement, type ReactNode, useEffect, useRef } from "react";
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
 import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
@@ -23,6 +23,8 @@ export interface SheetProps {
 	/** Leaves the screen undimmed, for a sheet about text that must stay readable. */
 	isScrimHidden?: boolean;
 	maxHeight?: number;
+	/** Buttons that stay in view while the content scrolls. */
+	footer?: ReactNode;
 	children: ReactNode;
 }
 
@@ -42,6 +44,7 @@ export function SheetPanel({
 	headerAccessory,
 	isScrimHidden,
 	maxHeight,
+	footer,
 	children,
 }: SheetProps): ReactElement {
 	const { t } = useTranslation("common");
@@ -49,6 +52,8 @@ export function SheetPanel({
 	const insets = useSafeAreaInsets();
 	const { width } = useWindowDimensions();
 	const keyboardHeight = useKeyboardHeight();
+	const paddingBottom = SPACING.lg + (keyboardHeight > 0 ? 0 : insets.bottom);
+	const [footerHeight, setFooterHeight] = useState(0);
 	const isTopLayer = useModalLayer(isVisible);
 	const sheetRef = useRef<BottomSheet>(null);
 	// Runs from -1 (closed) to 0 (open).
@@ -88,9 +93,7 @@ export function SheetPanel({
 				style={[styles.sheet, { marginHorizontal: Math.max(0, (width - MAX_SHEET_WIDTH) / 2) }]}
 			>
 				<BottomSheetScrollView keyboardShouldPersistTaps="handled">
-					<View
-						style={[styles.content, { paddingBottom: SPACING.lg + (keyboardHeight > 0 ? 0 : insets.bottom) }]}
-					>
+					<View style={[styles.content, { paddingBottom: footer ? footerHeight : paddingBottom }]}>
 						<View style={styles.header}>
 							<View style={styles.titles}>
 								{caption !== undefined && (
@@ -108,6 +111,14 @@ export function SheetPanel({
 						{children}
 					</View>
 				</BottomSheetScrollView>
+				{footer ? (
+					<View
+						onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+						style={[styles.footer, { paddingBottom }]}
+					>
+						{footer}
+					</View>
+				) : null}
 			</BottomSheet>
 		</View>
 	);

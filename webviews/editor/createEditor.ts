@@ -13,6 +13,8 @@ import { createReadOnlyPlugin } from "./readOnly";
 import { PLAIN_TEXT_EXTENSIONS, RICH_TEXT_EXTENSIONS } from "./schema";
 import { createScrollingPlugin } from "./scrolling";
 import { createSearchPlugins } from "./search";
+import { createSpellingCheckPlugin } from "./spelling/checking";
+import { createSpellingSelectionPlugin } from "./spelling/wordSelection";
 import { createWordTrackingPlugin } from "./wordTracking";
 
 // Turns off the keyboard's corrections and underlines. Its dictation and composition still work.
@@ -45,6 +47,8 @@ export function createEditor(scroller: HTMLElement, options: LoadOptions): Edito
 				createScrollingPlugin(),
 				createCaretPlugin(),
 				...createSearchPlugins(),
+				createSpellingCheckPlugin(),
+				createSpellingSelectionPlugin(),
 			];
 		},
 	});

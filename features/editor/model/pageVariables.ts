@@ -3,6 +3,7 @@ import type { Settings } from "@/shared/settings/settings";
 
 const MARKER_COLOUR = "#FFD54A";
 const SELECTION_COLOUR = "#3B82F6";
+const MISSPELLING_COLOUR = "#E5392C";
 
 export type PageAppearance = Pick<Settings, "fontSize" | "lineSpacing" | "textColour" | "bgColour">;
 
@@ -20,5 +21,8 @@ export function createPageVariables(appearance: PageAppearance): Record<string, 
 		"--selection-colour": ensureContrast(mixColours(bgColour, SELECTION_COLOUR, 0.3), textColour),
 		"--sentence-highlight": sentenceHighlight,
 		"--word-highlight": wordHighlight,
+		"--misspelling-colour": ensureContrast(MISSPELLING_COLOUR, bgColour),
+		"--misspelling-highlight": ensureContrast(mixColours(bgColour, MISSPELLING_COLOUR, 0.18), textColour),
+		"--confusable-colour": ensureContrast(SELECTION_COLOUR, bgColour),
 	};
 }

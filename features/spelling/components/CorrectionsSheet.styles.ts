@@ -1,0 +1,8 @@
+import { StyleSheet } from "react-native";
+import { SPACING } from "@/ui/tokens/layout";
+
+export const styles = StyleSheet.create({
+	choices: { gap: 6 },
+	buttons: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
+	button: { flexGrow: 1 },
+});

@@ -1,0 +1,51 @@
+import { END_MARK } from "@/shared/spelling/editCosts";
+import { packTrieNode } from "@/shared/spelling/trie";
+
+export interface TrieEntry {
+	/** ASCII. Several entries may share one key. */
+	key: string;
+	wordId: number;
+	frequency: number;
+}
+
+type Branch = [TrieEntry, ...TrieEntry[]];
+
+/** Groups entries by their symbol at `depth`, keeping their order. An entry that ends there is its own branch. */
+function splitBranches(entries: TrieEntry[], depth: number): Branch[] {
+	const branches = new Map<string | number, Branch>();
+	for (const entry of entries) {
+		const branchKey = entry.key[depth] ?? entry.wordId;
+		const branch = branches.get(branchKey);
+		if (branch) branch.push(entry);
+		else branches.set(branchKey, [entry]);
+	}
+	return [...branches.values()];
+}
+
+/** Builds the packed trie that `searchTrie` reads. */
+export function buildTrie(entries: TrieEntry[]): Int32Array {
+	const nodes: number[] = [];
+
+	function appendChildren(parentEntries: TrieEntry[], depth: number): number {
+		const branches = splitBranches(parentEntries, depth);
+		const firstChild = nodes.length;
+		nodes.length += branches.length;
+		for (const [index, branch] of branches.entries()) {
+			const { key, wordId, frequency } = branch[0];
+			const link = depth === key.length ? wordId : appendChildren(branch, depth + 1);
+			nodes[firstChild + index] = packTrieNode({
+				symbol: (key + END_MARK).charCodeAt(depth),
+				rarity: Math.round(-Math.log(frequency)),
+				isLastSibling: index === branches.length - 1,
+				link,
+			});
+		}
+		return firstChild;
+	}
+
+	appendChildren(
+		entries.toSorted((first, second) => second.frequency - first.frequency),
+		0,
+	);
+	return Int32Array.from(nodes);
+}
