@@ -14,6 +14,8 @@ const configSchema = z.object({
 	TRUSTED_PROXIES: z.string().optional(),
 	/** The default allows 1,000 pupils behind one address to make 60 requests a minute each. */
 	RATE_LIMIT_PER_MINUTE: z.coerce.number("must be a number").int().positive().default(60_000),
+	/** Replaces server/catalogue. */
+	CATALOGUE_DIRECTORY: z.string().optional(),
 	LOG_LEVEL: z.enum(["debug", "info", "warn", "error", "silent"]).default("info"),
 });
 

@@ -26,6 +26,8 @@ import { libraryPageRoutes } from "./website/libraryPageRoutes";
 /** Long enough to receive the largest backup item at 50 kB/s. */
 const REQUEST_TIMEOUT_MS = 11 * 60_000;
 const DEFAULT_BODY_LIMIT_BYTES = 4096;
+/** Above every schema's limit, so that validation names an overlong parameter. */
+const MAX_PATH_PARAMETER_LENGTH = 1000;
 
 interface Services {
 	database: Database;
@@ -42,6 +44,8 @@ export async function createApp(config: Config, services: Services): Promise<Fas
 		trustProxy: config.TRUSTED_PROXIES,
 		requestTimeout: REQUEST_TIMEOUT_MS,
 		bodyLimit: DEFAULT_BODY_LIMIT_BYTES,
+		routerOptions: { maxParamLength: MAX_PATH_PARAMETER_LENGTH },
+		frameworkErrors: handleError,
 	});
 	app.setValidatorCompiler(validatorCompiler);
 	app.setSerializerCompiler(serializerCompiler);

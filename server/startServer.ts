@@ -13,7 +13,8 @@ import { PictureService } from "./pictures/PictureService";
 import { readPictures } from "./pictures/pictureSets";
 
 /** Migrates the database, loads the catalogue and listens. Closing the returned app releases every resource. */
-export async function startServer(config: Config, catalogue = readCatalogue()): Promise<FastifyInstance> {
+export async function startServer(config: Config): Promise<FastifyInstance> {
+	const catalogue = readCatalogue(config.CATALOGUE_DIRECTORY);
 	const database = openDatabase(config.DATABASE_URL);
 	try {
 		await migrateDatabase(database);

@@ -1,5 +1,4 @@
-import { randomBytes, randomInt, scrypt, timingSafeEqual } from "node:crypto";
-import { promisify } from "node:util";
+import { randomBytes, randomInt, timingSafeEqual } from "node:crypto";
 import { normalizeIP } from "@fastify/rate-limit";
 import { and, eq, gt, lt, sql } from "drizzle-orm";
 import { SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_LIFETIME_MINUTES } from "../../api/contract/auth";
@@ -7,15 +6,10 @@ import { type Database, getExpiryTime } from "../db/database";
 import { signInCodes } from "../db/schema";
 import type { CodeMailer } from "./codeMailer";
 import { enforceCodeRequestLimits } from "./codeRequestLimits";
+import { hashCode } from "./hashCode";
 
 const MAX_ATTEMPT_COUNT = 5;
 const SALT_BYTES = 16;
-const HASH_BYTES = 32;
-
-/** Uses a slow hash, because a fast hash of a 6-digit code is reversed in a second. */
-function hashCode(code: string, salt: Buffer): Promise<Buffer> {
-	return promisify<string, Buffer, number, Buffer>(scrypt)(code, salt, HASH_BYTES);
-}
 
 /** Proves that a user receives mail at an address. It never reads accounts, so it cannot reveal who has one. */
 export class SignInCodeService {

@@ -66,5 +66,8 @@ export function getExpiryTime(minutes: number): SQL {
 /** Distinguishes an unreachable or restarting database from a faulty query. */
 export function isDatabaseOutage(error: unknown): boolean {
 	if (!(error instanceof DrizzleQueryError)) return false;
-	return !(error.cause instanceof DatabaseError) || OUTAGE_SQLSTATE_PATTERN.test(error.cause.code ?? "");
+	// Any other cause comes from the socket or the pool.
+	if (!(error.cause instanceof DatabaseError)) return true;
+	// PostgreSQL uses FATAL when it refuses or ends a connection.
+	return error.cause.severity === "FATAL" || OUTAGE_SQLSTATE_PATTERN.test(error.cause.code ?? "");
 }

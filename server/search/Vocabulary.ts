@@ -68,9 +68,10 @@ export class Vocabulary {
 
 	/**
 	 * A known word matches its inflections anywhere, and titles that continue it or sound like it.
-	 * An unknown word is taken as unfinished or, failing that, as misspelt.
+	 * An unknown word is taken as unfinished or, failing that, as misspelt. A number matches only itself.
 	 */
 	findMatches(typedWord: string): WordMatch[] {
+		if (/^\d+$/.test(typedWord)) return createMatches([typedWord], MATCH_WEIGHTS.exact, false);
 		const inflections = this.findInflections(typedWord);
 		const completions = this.words.filter((word) => word.startsWith(typedWord));
 		if (inflections.length > 0) {

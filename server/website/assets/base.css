@@ -56,7 +56,7 @@ body {
 		1rem / 1.5 Lexend,
 		system-ui,
 		sans-serif;
-	overflow-wrap: break-word;
+	overflow-wrap: anywhere;
 }
 
 main {

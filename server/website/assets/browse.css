@@ -158,6 +158,13 @@
 	margin-top: 24px;
 }
 
+/* The chosen subject moves to the start of its scrolling row, where it is in view. */
+@media (max-width: 699px) {
+	[aria-label="Subject"] :is(:first-child, [aria-current="true"]) {
+		order: -1;
+	}
+}
+
 @media (min-width: 700px) {
 	.filters {
 		grid-template-columns: minmax(0, 1fr) minmax(0, 24rem);

@@ -18,8 +18,8 @@ function getViewBox(cells: Cell[]): string {
 function renderLink(from: Cell, to: Cell): Html {
 	const start = { x: from.x + from.w / 2, y: from.y + from.h / 2 };
 	const end = { x: to.x + to.w / 2, y: to.y + to.h / 2 };
-	const middleX = (start.x + end.x) / 2;
-	return html`<path d="M${start.x} ${start.y} C${middleX} ${start.y} ${middleX} ${end.y} ${end.x} ${end.y}"/>`;
+	const middleY = (start.y + end.y) / 2;
+	return html`<path d="M${start.x} ${start.y} C${start.x} ${middleY} ${end.x} ${middleY} ${end.x} ${end.y}"/>`;
 }
 
 function renderCell({ x, y, w, h, colour, text }: Cell): Html {
