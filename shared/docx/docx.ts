@@ -27,7 +27,7 @@ export function readDocx(bytes: Uint8Array, options: ReadDocxOptions): Promise<D
 	return parseDocx(bytes, options);
 }
 
-export function writeDocx(output: OutputDocument, page: PageLayout): Promise<Uint8Array> {
+export function writeDocx(output: OutputDocument, page: PageLayout, task: Task = {}): Promise<Uint8Array> {
 	const { buildDocx }: typeof import("./writing/buildDocx") = require("./writing/buildDocx");
-	return buildDocx(output, page);
+	return buildDocx(output, page, task);
 }

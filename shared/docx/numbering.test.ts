@@ -43,6 +43,7 @@ test.each([
 	[["upperLetter", "%1)"], createOrderedList(["Item"], { type: "A" })],
 	[["bullet", "o"], createBulletList(["Item"])],
 	[["decimal", "Question %1:", 3], createParagraph("Question 3: Item")],
+	[["bullet", " "], createParagraph("Item")],
 	[["none", ""], createParagraph("Item")],
 ])("keeps the label of level %j", async (level, expectedBlock) => {
 	expect(await readBlocks([createListItemXml("Item")], createNumberingXml(level))).toEqual([expectedBlock]);

@@ -134,8 +134,8 @@ test.each([
 describe("rejection", () => {
 	const validBytes = createDocx(createParagraphXml("Text"));
 
-	function setUnpackedSize(bytes, byteCount) {
-		const archive = Buffer.from(bytes);
+	function createZipDeclaringSize(byteCount) {
+		const archive = Buffer.from(zipSync({ "word/media/video": Uint8Array.of(0) }, { level: 0 }));
 		const sizeFieldOffset = 24;
 		archive.writeUInt32LE(byteCount, archive.indexOf("PK\x01\x02") + sizeFieldOffset);
 		return archive;
@@ -146,7 +146,7 @@ describe("rejection", () => {
 		["truncated XML", "damaged", createDocx("<w:p/>", {}, (xml) => xml.slice(0, -20))],
 		["an ordinary ZIP file", "unsupported", zipSync({ "notes.txt": strToU8("Text") })],
 		["a spreadsheet", "unsupported", createDocx("", {}, () => "<workbook/>")],
-		["over 200 MB unpacked", "tooLargeUnpacked", setUnpackedSize(validBytes, 201 * 1024 * 1024)],
+		["over 200 MB unpacked", "tooLargeUnpacked", createZipDeclaringSize(201 * 1024 * 1024)],
 	])("rejects %s as %s", async (_, reason, bytes) => {
 		await expect(readDocx(bytes, OPTIONS)).rejects.toMatchObject({ reason });
 	});

@@ -140,7 +140,7 @@ test.each([
 	[
 		"the cover sheet as its own section",
 		"document",
-		{ coverSheet: createBody("Cover") },
+		{ coverSheet: createBody("Cover", "Times") },
 		/Cover.*<w:sectPr.*Rocks/,
 	],
 ])("writes %s", async (_, partName, options, expectedXml) => {

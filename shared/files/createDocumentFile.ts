@@ -34,7 +34,10 @@ export async function createDocumentFile(
 	{ format, task = {}, ...layout }: DocumentFileOptions,
 ): Promise<Uint8Array> {
 	const output = { title, body, pictures: await loadPictures(services, id), ...layout };
-	if (format === "pdf") return createDocumentPdf(services, output, task);
-	await yieldProgress(task, 0.5);
-	return writeDocx(output, getDocumentPageLayout(services.regionCode));
+	const bytes = await (format === "pdf"
+		? createDocumentPdf(services, output, task)
+		: writeDocx(output, getDocumentPageLayout(services.regionCode), task));
+	// The last step of each format is synchronous, so a tap on Cancel can still be waiting.
+	await yieldProgress(task, 1);
+	return bytes;
 }

@@ -1,11 +1,9 @@
 export class FakeFileExporter {
 	bytesByUri = new Map();
 	sharedFiles = [];
-	isSaveCancelled = false;
 	isWriteFailing = false;
 
 	async saveFile({ name, bytes }) {
-		if (this.isSaveCancelled) return null;
 		const uri = `content://provider/${name}`;
 		await this.overwriteFile(uri, bytes);
 		return uri;

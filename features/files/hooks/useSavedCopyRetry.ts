@@ -19,7 +19,7 @@ export function useSavedCopyRetry(): void {
 	const services = usePlatform();
 	const profileId = useProfileId();
 	const { isUnrestricted } = useAllowedTools();
-	const { exportDocument } = useDocumentExport();
+	const { repeatSaveAs } = useDocumentExport();
 	const hasPendingCopies = useLiveQuery(
 		["documents"],
 		useCallback((database) => listPendingSavedCopies(database, profileId).length > 0, [profileId]),
@@ -32,7 +32,7 @@ export function useSavedCopyRetry(): void {
 			showToast({
 				message: t("save.retryNoAccess", { title }),
 				tone: "error",
-				action: { label: t("save.chooseLocation"), onPress: () => exportDocument(documentId, "saveAs") },
+				action: { label: t("save.chooseLocation"), onPress: () => repeatSaveAs(documentId) },
 			});
 	}
 

@@ -127,6 +127,7 @@ export class ListCounter {
 		if (!level) return undefined;
 
 		const position = { listId, level: levelIndex, number: advanceNumber(list, levelIndex, level) };
+		if (level.template === "") return undefined;
 		if (level.format === "bullet") return { label: "", position: { ...position, type: "bullet" } };
 		const label = formatLabel(list, level.template);
 		const isPlainNumber =

@@ -11,7 +11,7 @@ import {
 	TWIPS_PER_POINT,
 } from "./wordStyles";
 
-type WordBlock = Paragraph | Table;
+export type WordBlock = Paragraph | Table;
 
 interface BlockContext {
 	/** The width of the page's text area or of the enclosing cell, in twips. */
@@ -56,13 +56,11 @@ export class BlockWriter {
 		this.picturesById = new Map(pictures.map((picture) => [picture.id, picture]));
 	}
 
-	writeChildren({ content = [] }: RichTextNode, context: BlockContext): WordBlock[] {
-		return content.flatMap((node, index) => {
-			const blocks = this.writeBlock(node, context);
-			// Word joins two tables that have no paragraph between them.
-			const needsSeparator = node.type === "table" && content[index + 1]?.type === "table";
-			return needsSeparator ? [...blocks, new Paragraph({})] : blocks;
-		});
+	writeBlockAt(siblings: RichTextNode[], index: number, context: BlockContext): WordBlock[] {
+		const [node, nextNode] = siblings.slice(index, index + 2);
+		const blocks = node ? this.writeBlock(node, context) : [];
+		// Word joins two tables that have no paragraph between them.
+		return node?.type === "table" && nextNode?.type === "table" ? [...blocks, new Paragraph({})] : blocks;
 	}
 
 	private writeBlock(node: RichTextNode, context: BlockContext): WordBlock[] {
@@ -129,16 +127,16 @@ export class BlockWriter {
 		});
 	}
 
-	private writeCell(cell: RichTextNode, columnWidth: number): TableCell {
-		const { colspan = 1, rowspan = 1 } = cell.attrs ?? {};
+	private writeCell({ type, attrs, content = [] }: RichTextNode, columnWidth: number): TableCell {
+		const { colspan = 1, rowspan = 1 } = attrs ?? {};
 		const width = columnWidth * colspan;
+		const context = { width: Math.max(width - 2 * CELL_MARGIN, CELL_MARGIN) };
 		return new TableCell({
 			columnSpan: colspan,
 			rowSpan: rowspan,
 			width: { size: width, type: "dxa" },
-			shading:
-				cell.type === "tableHeader" ? { type: "clear", fill: OUTPUT_STYLE.headerCellColour } : undefined,
-			children: this.writeChildren(cell, { width: Math.max(width - 2 * CELL_MARGIN, CELL_MARGIN) }),
+			shading: type === "tableHeader" ? { type: "clear", fill: OUTPUT_STYLE.headerCellColour } : undefined,
+			children: content.flatMap((_, index) => this.writeBlockAt(content, index, context)),
 		});
 	}
 }

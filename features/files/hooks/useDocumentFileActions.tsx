@@ -1,0 +1,88 @@
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import type { Document } from "@/db/schema/documents";
+import { usePlatform } from "@/platform/PlatformContext";
+import type { Autosave } from "@/shared/autosave/Autosave";
+import { applyStorageChange } from "@/shared/data/applyStorageChange";
+import type { FileFormat } from "@/shared/files/fileFormats";
+import { requestConfirmation } from "@/ui/molecules/ConfirmationHost";
+import { showToast } from "@/ui/molecules/ToastHost";
+import type { FileAction } from "../components/FileActionTiles";
+import { FormatSheet, type FormatSheetProps } from "../components/FormatSheet";
+import { updateSavedCopy } from "../services/savedCopy";
+import { useDocumentExport } from "./useDocumentExport";
+
+interface OpenDocument {
+	/** False until a new document has a row. */
+	isStored: boolean;
+	ensureStored(): void;
+	autosave: Pick<Autosave<unknown>, "statusStore">;
+	/** Saves locally. The result has every edit even when that fails, so the writing can still be exported. */
+	getLatestDocument(): Promise<Document>;
+}
+
+interface DocumentFileActions {
+	runFileAction(action: FileAction): Promise<void>;
+	/** Render it outside the menu, which closes first. */
+	formatSheet: ReactElement;
+}
+
+export function useDocumentFileActions({
+	isStored,
+	ensureStored,
+	autosave,
+	getLatestDocument,
+}: OpenDocument): DocumentFileActions {
+	const { t } = useTranslation("files");
+	const services = usePlatform();
+	const { exportDocument, repeatSaveAs } = useDocumentExport();
+	const [method, setMethod] = useState<FormatSheetProps["method"]>("saveAs");
+	const [isChoosingFormat, setIsChoosingFormat] = useState(false);
+
+	async function saveDocument(): Promise<void> {
+		const { id, profileId } = await getLatestDocument();
+		if (autosave.statusStore.getState() === "failed")
+			throw new Error(`Local save failed for documentId ${id}`);
+		if (!isStored) return showToast({ message: t("save.empty") });
+		const status = await updateSavedCopy(services, profileId, id);
+		if (status !== "noAccess")
+			return showToast({ message: t(`save.${status}`), tone: status === "retrying" ? "info" : "success" });
+		const shouldChooseLocation = await requestConfirmation({
+			title: t("save.local"),
+			message: t("save.noAccess"),
+			confirmLabel: t("save.chooseLocation"),
+			cancelLabel: t("save.notNow"),
+		});
+		if (shouldChooseLocation) await repeatSaveAs(id);
+	}
+
+	async function runFileAction(action: FileAction): Promise<void> {
+		if (action === "save") {
+			await applyStorageChange(saveDocument);
+		} else if (action === "print") {
+			await exportDocument(await getLatestDocument(), "print", "pdf");
+		} else {
+			setMethod(action);
+			setIsChoosingFormat(true);
+		}
+	}
+
+	async function exportInFormat(format: FileFormat): Promise<void> {
+		setIsChoosingFormat(false);
+		// An empty document needs a row to hold its sourceUri.
+		if (method === "saveAs") await applyStorageChange(ensureStored);
+		await exportDocument(await getLatestDocument(), method, format);
+	}
+
+	return {
+		runFileAction,
+		formatSheet: (
+			<FormatSheet
+				method={method}
+				isVisible={isChoosingFormat}
+				onClose={() => setIsChoosingFormat(false)}
+				onChoose={exportInFormat}
+			/>
+		),
+	};
+}
