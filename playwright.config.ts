@@ -20,7 +20,12 @@ export default defineConfig({
 		contextOptions: { reducedMotion: "reduce" },
 		launchOptions: {
 			executablePath: findChromiumPath(),
-			args: ["--disable-gpu", "--disable-quic", "--use-fake-device-for-media-stream"],
+			args: [
+				"--disable-gpu",
+				"--disable-quic",
+				"--use-fake-device-for-media-stream",
+				"--use-fake-ui-for-media-stream",
+			],
 		},
 	},
 });

@@ -4,6 +4,8 @@ import { FindBar } from "@/features/editor/components/FindBar";
 import { useDocumentSession } from "@/features/editor/hooks/useDocumentSession";
 import { useEditorExit } from "@/features/editor/hooks/useEditorExit";
 import type { DocumentDraft } from "@/features/editor/services/DocumentDraft";
+import { NoteButton } from "@/features/voice-notes/components/NoteButton";
+import { useVoiceChips } from "@/features/voice-notes/hooks/useVoiceChips";
 import { SaveFailureNotice } from "@/shared/autosave/SaveFailureNotice";
 import { Screen } from "@/ui/molecules/Screen";
 import { ToolbarButton } from "@/ui/molecules/ToolbarButton";
@@ -18,6 +20,7 @@ export function DocumentEditor({ draft }: { draft: DocumentDraft }): ReactElemen
 	const session = useDocumentSession(draft);
 	const { editor, isReadOnly } = session;
 	const exitScreen = useEditorExit(editor);
+	useVoiceChips(editor.bridge, session.details.id);
 	const worksheet = useDocumentWorksheet(session);
 	const [isMenuOpen, setIsMenuOpen] = useState(false);
 	const [isFindOpen, setIsFindOpen] = useState(false);
@@ -43,6 +46,7 @@ export function DocumentEditor({ draft }: { draft: DocumentDraft }): ReactElemen
 					recordEvent={session.recordEvent}
 					isReadOnly={isReadOnly || worksheet.isFullScreen}
 					renderPage={worksheet.renderPage}
+					noteButton={<NoteButton session={session} />}
 					toolbarButtons={
 						<>
 							{worksheet.toolbarButton}

@@ -1,6 +1,9 @@
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
+import { DictateButton } from "@/features/dictation/components/DictateButton";
+import { DictationPreview } from "@/features/dictation/components/DictationPreview";
+import { useDictation } from "@/features/dictation/hooks/useDictation";
 import { EditorPage } from "@/features/editor/components/EditorPage";
 import { SpeakButton } from "@/features/editor/components/SpeakButton";
 import { useReadBack } from "@/features/editor/hooks/useReadBack";
@@ -21,6 +24,8 @@ interface WritingAreaProps {
 	isReadOnly?: boolean;
 	/** Lays out the page with its overlays. Moving `page` to another parent restarts the WebView. */
 	renderPage?(page: ReactElement): ReactNode;
+	/** The voice note button, where the text can hold one. */
+	noteButton?: ReactNode;
 	/** ToolbarButtons after those of the writing tools. */
 	toolbarButtons?: ReactNode;
 }
@@ -31,12 +36,14 @@ export function WritingArea({
 	recordEvent,
 	isReadOnly,
 	renderPage,
+	noteButton,
 	toolbarButtons,
 }: WritingAreaProps): ReactElement {
 	const { t } = useTranslation("editor");
 	const allowedTools = useAllowedTools();
 	const isWide = useWindowDimensions().width >= WIDE_LAYOUT_MIN_WIDTH;
 	const readBack = useReadBack(editor, recordEvent);
+	const dictation = useDictation(editor);
 
 	const page = (
 		<View style={styles.fill}>
@@ -47,8 +54,11 @@ export function WritingArea({
 	return (
 		<>
 			<View style={[styles.fill, isWide && styles.wideMargins]}>{renderPage ? renderPage(page) : page}</View>
+			<DictationPreview dictation={dictation} />
 			<Toolbar label={t("toolbar.label")}>
 				{allowedTools.speech && <SpeakButton readBack={readBack} />}
+				{allowedTools.dictation && !isReadOnly && <DictateButton dictation={dictation} />}
+				{allowedTools.isUnrestricted && !isReadOnly && noteButton}
 				{toolbarButtons}
 			</Toolbar>
 			<KeyboardSpacer />

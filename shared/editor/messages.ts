@@ -97,6 +97,10 @@ export type EditorCommand =
 	| { type: "replaceMatch"; replacement: string }
 	| { type: "replaceAllMatches"; replacement: string }
 	| { type: "requestReading" }
+	/** Reports the unterminated sentence before the caret as completed, as at the end of dictation. */
+	| { type: "completeSentence" }
+	| { type: "insertVoiceNote"; voiceNoteId: string }
+	| { type: "setVoiceChip"; voiceNoteId: string; isPlaying: boolean; timeText: string; label: string }
 	| { type: "highlightSentence"; sentenceId: number; word: TextRange | null; shouldScroll: boolean }
 	| { type: "clearHighlight" }
 	| ({ type: "setPicture"; pictureId: string; dataUri: string } & Pick<
@@ -118,6 +122,8 @@ export type EditorEvent =
 	| { type: "sentenceCompleted"; sentence: TrackedSentence }
 	| { type: "reading"; sentences: TrackedSentence[] }
 	| { type: "searchResult"; matchCount: number; matchIndex: number }
+	| { type: "voiceChipMounted"; voiceNoteId: string }
+	| { type: "voiceChipToggled"; voiceNoteId: string }
 	| { type: "pictureRequested"; pictureId: string }
 	| { type: "pasteBlocked" };
 

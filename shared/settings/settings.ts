@@ -34,6 +34,8 @@ const settingsSchema = z.object({
 	textColour: hexColourSchema.catch("#1E2230"),
 	bgColour: hexColourSchema.catch("#FBF7EC"),
 	theme: z.enum(THEMES).catch("system"),
+	/** Consent to send speech to the phone's online recogniser, where it has none on the device. */
+	allowsOnlineDictation: z.boolean().catch(false),
 	isPredictorVisible: z.boolean().catch(true),
 	/** Null until the writer moves or resizes the predictor. */
 	predictorFrame: z

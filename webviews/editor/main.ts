@@ -1,4 +1,5 @@
 import "./page.css";
+import "./voiceChip.css";
 import "./spelling/spelling.css";
 import { bridge } from "./bridge";
 import { startPage } from "./startPage";

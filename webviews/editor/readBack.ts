@@ -6,7 +6,12 @@ import { bridge } from "./bridge";
 import { getTextBetween, getTokenBefore, type PositionRange } from "./documentText";
 import { describeEdit, type Edit } from "./edits";
 import { scrollToPosition } from "./scrolling";
-import { findCompletedSentences, findSentencesToRead, type SentenceRange } from "./sentenceRanges";
+import {
+	findCompletedSentences,
+	findSentencesToRead,
+	findUnterminatedSentence,
+	type SentenceRange,
+} from "./sentenceRanges";
 
 interface QueuedSentence extends SentenceRange {
 	sentenceId: number;
@@ -109,6 +114,10 @@ function connectToApp(view: EditorView): PluginView {
 					bridge.send({ type: "sentenceCompleted", sentence: toTrackedSentence(sentence) });
 		},
 		destroy: bridge.subscribeAll({
+			completeSentence: () => {
+				const sentence = findUnterminatedSentence(view.state);
+				if (sentence) setReadBack(queueSentences(getReadBack(view.state), [sentence], true));
+			},
 			requestReading: () => {
 				const previous = getReadBack(view.state);
 				const readBack = queueSentences(previous, findSentencesToRead(view.state), false);

@@ -30,6 +30,13 @@ export function findCompletedSentences(doc: Node, insertedRange: PositionRange):
 	});
 }
 
+/** Returns the last sentence before the caret in its paragraph, unless it has a terminator. */
+export function findUnterminatedSentence({ doc, selection }: EditorState): SentenceRange | undefined {
+	const [block] = listTextBlocks(doc, selection);
+	const sentence = block && splitSentences(block.text.slice(0, selection.from - block.start)).at(-1);
+	return block && sentence?.isTerminated === false ? toSentenceRange(sentence, block.start) : undefined;
+}
+
 function listSentences(doc: Node, range: PositionRange): SentenceRange[] {
 	return listTextBlocks(doc, range).flatMap(({ text, start }) => {
 		const offset = Math.max(0, range.from - start);

@@ -5,6 +5,7 @@ function closeStream(stream: MediaStream): void {
 }
 
 export async function requestMicrophonePermission(): Promise<boolean> {
+	if ((await navigator.permissions.query({ name: "microphone" })).state === "denied") return false;
 	try {
 		closeStream(await navigator.mediaDevices.getUserMedia({ audio: true }));
 		return true;

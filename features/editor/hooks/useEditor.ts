@@ -58,7 +58,9 @@ export function useEditor(options: EditorOptions): EditorController {
 			editor.blur();
 			void editor.flush();
 		});
-		const appStateSubscription = AppState.addEventListener("change", () => void editor.flush());
+		const appStateSubscription = AppState.addEventListener("change", (appState) => {
+			if (appState !== "active") void editor.flush();
+		});
 		return () => {
 			unsubscribe();
 			removeBlurListener();

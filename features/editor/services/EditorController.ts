@@ -53,6 +53,7 @@ export class EditorController implements TextTarget {
 	readonly store;
 	private readonly pageSettings = new Map<PageSetting["type"], PageSetting>();
 	private readonly obstructions = new Map<string, Rectangle>();
+	private readonly flushListeners = new Set<() => void>();
 	private isPageReady = false;
 	private lastFlushRequestId = 0;
 
@@ -111,6 +112,12 @@ export class EditorController implements TextTarget {
 		this.applyPageSetting({ type: "setObstructions", rectangles: [...this.obstructions.values()] });
 	};
 
+	/** A listener's synchronous edits are part of the flush. Returns the unsubscribe function. */
+	subscribeBeforeFlush(listener: () => void): () => void {
+		this.flushListeners.add(listener);
+		return () => void this.flushListeners.delete(listener);
+	}
+
 	applyPageSetting(setting: PageSetting): void {
 		this.pageSettings.set(setting.type, setting);
 		this.bridge.send(setting);
@@ -130,6 +137,7 @@ export class EditorController implements TextTarget {
 	 * If the page does not answer in time, that is the last body it sent.
 	 */
 	async flush(): Promise<RichTextNode> {
+		for (const listener of this.flushListeners) listener();
 		if (this.store.getState().status === "loaded" && this.hostRef.current) await this.requestFlush();
 		return this.store.getState().body;
 	}

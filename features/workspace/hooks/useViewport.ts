@@ -2,7 +2,6 @@ import { useEffect, useRef } from "react";
 import { useWindowDimensions } from "react-native";
 import { type SharedValue, useSharedValue, withTiming } from "react-native-reanimated";
 import { useSettings } from "@/shared/settings/useSettings";
-import { CELL_METRICS } from "@/shared/workspace/cellAppearance";
 import { type Frame, getBounds, getCentre, type Size } from "@/shared/workspace/model/geometry";
 import {
 	fitViewport,
@@ -29,6 +28,7 @@ interface ViewportControls {
 }
 
 const MIN_EDITING_SCALE = 0.75;
+const UNSCALED_FONT_SIZE = 20;
 
 function animateViewport(viewport: SharedValue<Viewport>, { x, y, scale }: Viewport): void {
 	viewport.set(withTiming({ x, y, scale }, { duration: MOTION_DURATION_MS }));
@@ -43,8 +43,8 @@ export function useViewport({
 }: ViewportOptions): ViewportControls {
 	const { fontScale } = useWindowDimensions();
 	const fontSize = useSettings((settings) => settings.fontSize);
-	// A small map opens with its text at the writer's size.
-	const maxFitScale = Math.max(fontScale, fontSize / CELL_METRICS.fontSize);
+	// A small map opens enlarged for a writer who has chosen large text.
+	const maxFitScale = Math.max(fontScale, fontSize / UNSCALED_FONT_SIZE);
 	const getFittedViewport = (): Viewport => fitViewport(getBounds(cells), screenSize, maxFitScale);
 	const viewport = useSharedValue(getFittedViewport());
 	const previousSizeRef = useRef(screenSize);

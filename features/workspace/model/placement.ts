@@ -19,8 +19,8 @@ const DIRECTIONS = Array.from({ length: DIRECTION_COUNT }, (_, index) => {
 	const angle = (2 * Math.PI * index) / DIRECTION_COUNT;
 	return { x: Math.sin(angle), y: -Math.cos(angle) };
 });
-// A phone has more room above and below a cell than beside it.
-const HORIZONTAL_PENALTY = 0.3;
+// Steep diagonals fit two branches above a cell and two below it on a phone's screen.
+const PREFERRED_DIRECTION_X = 0.4;
 
 export function clampToCanvas({ x, y, w, h }: Frame): Frame {
 	"worklet";
@@ -63,7 +63,7 @@ function getDirectionCost(direction: Point, origin: Point, neighbours: readonly 
 		const distance = Math.hypot(x - origin.x, y - origin.y) || 1;
 		return (direction.x * (x - origin.x) + direction.y * (y - origin.y)) / distance;
 	});
-	return Math.max(-1, ...cosines) + HORIZONTAL_PENALTY * Math.abs(direction.x);
+	return Math.max(-1, ...cosines) + Math.abs(Math.abs(direction.x) - PREFERRED_DIRECTION_X);
 }
 
 /** Finds free space next to `parent`, facing away from the `neighbours` that it already links to. */
