@@ -2,12 +2,12 @@ import { useNavigation } from "@react-navigation/native";
 import type { NativeStackNavigationProp } from "@react-navigation/native-stack";
 import type { RootRoutes } from "../navigation/routes";
 
-/** Returns a function that opens a bar in the document below this screen of the root stack, or else in a new document. */
+/** Returns a function that leaves this root screen and opens a bar in the document below it, or else in a new document. */
 export function useWriteWithBar(): (vocabBarId: string) => void {
 	const navigation = useNavigation<NativeStackNavigationProp<RootRoutes>>();
 	return (vocabBarId) => {
 		const isDocumentOpen = navigation.getState().routes.some((route) => route.name === "Document");
 		if (isDocumentOpen) navigation.popTo("Document", { vocabBarId }, { merge: true });
-		else navigation.navigate("Document", { vocabBarId });
+		else navigation.replace("Document", { vocabBarId });
 	};
 }

@@ -5,11 +5,18 @@ import { ON_TILE_COLOUR } from "@/ui/tokens/colours";
 import { createPageCss } from "../../printing/paper";
 import type { BarContent } from "../barContent";
 import { formatAgeBand } from "../formatAgeBand";
-import { getContentSize, PRINT_METRICS, type PrintBlock, type PrintStyle, paginateBar } from "./paginateBar";
+import {
+	getContentSize,
+	getTitleFontSize,
+	PRINT_METRICS,
+	type PrintBlock,
+	type PrintStyle,
+	paginateBar,
+} from "./paginateBar";
 
 export const PRINT_FONT_FAMILY = "Writer";
 
-function createStyleSheet({ page, fontSize }: PrintStyle): string {
+function createStyleSheet(title: string, { page, fontSize }: PrintStyle): string {
 	const metrics = PRINT_METRICS;
 	const border = `${metrics.borderWidth}pt solid var(--line)`;
 	return `${createPageCss(page)}
@@ -18,7 +25,7 @@ body{color:${ON_TILE_COLOUR};font:${fontSize}pt/${metrics.lineHeightEm} "${PRINT
 .page{position:relative;min-height:${getContentSize(page).height}pt;padding-bottom:${metrics.footerHeight}pt}
 .page+.page{page-break-before:always}
 header{display:flex;align-items:flex-end}
-h1{flex:1;font-size:${metrics.titleFontSize}pt}
+h1{flex:1;font-size:${getTitleFontSize(title)}pt}
 .name{display:flex;width:${metrics.nameFieldWidth}pt;padding:0 0 3pt 12pt;font-size:11pt}
 .name::after{content:"";flex:1;margin-left:5pt;border-bottom:0.75pt solid}
 section{padding-top:${metrics.blockGap}pt;page-break-inside:avoid}
@@ -72,7 +79,7 @@ ${createFooterHtml(bar, pageIndex + 1, pages.length)}
 	return `<!DOCTYPE html>
 <html lang="en">
 <head><meta charset="utf-8"><title>${title}</title><style>${fontFaceCss}
-${createStyleSheet(style)}</style></head>
+${createStyleSheet(bar.title, style)}</style></head>
 <body>${pagesHtml.join("")}</body>
 </html>`;
 }

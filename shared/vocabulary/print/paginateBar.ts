@@ -4,24 +4,24 @@ import { estimateLineCount, estimateTextWidth } from "./textMetrics";
 
 /** Dimensions that pagination and the style sheet share, in points unless they end in Em. */
 export const PRINT_METRICS = {
-	lineHeightEm: 1.25,
-	titleFontSize: 24,
-	nameFieldWidth: 190,
-	footerHeight: 26,
-	blockGap: 12,
+	lineHeightEm: 1.2,
+	nameFieldWidth: 170,
+	footerHeight: 22,
+	blockGap: 10,
 	borderWidth: 1.5,
-	headingPadding: 5,
+	headingPadding: 3.5,
 	headingIndent: 14,
-	cellPaddingEm: 0.3,
-	minRowHeightEm: 2.2,
+	cellPaddingEm: 0.25,
+	minRowHeightEm: 1.8,
 	maxRowHeightEm: 4.2,
 } as const;
 
+const FONT_SIZES = { compact: 12, standard: 14, large: 20 } as const;
 // WebKit prints a CSS pixel as 0.8 pt and Chromium as 0.75 pt, so a page holds less on iOS.
 const WEBKIT_PRINT_SCALE = 0.8 / 0.75;
-const MIN_COLUMN_WIDTH_EM = 8;
-const MAX_CELL_LINE_COUNT = 3;
+const MIN_LINE_WIDTH_EM = 8;
 const MIN_ROWS_UNDER_HEADING = 2;
+const MAX_SHORT_TITLE_LENGTH = 20;
 const BOLD_WIDTH_RATIO = 1.1;
 
 export interface PrintStyle {
@@ -54,6 +54,10 @@ export function getContentSize({ width, height, margin }: PageLayout): { width: 
 	};
 }
 
+export function getTitleFontSize(title: string): number {
+	return title.length > MAX_SHORT_TITLE_LENGTH ? 18 : 24;
+}
+
 function measureBoldText(text: string, width: number, fontSize: number, style: PrintStyle): number {
 	const lineCount = estimateLineCount(text, width / fontSize, style.characterWidthEm * BOLD_WIDTH_RATIO);
 	return lineCount * fontSize * PRINT_METRICS.lineHeightEm;
@@ -63,24 +67,9 @@ function getCellLineWidthEm(columnCount: number, { page, fontSize }: PrintStyle)
 	return getContentSize(page).width / fontSize / columnCount - 2 * PRINT_METRICS.cellPaddingEm;
 }
 
-/** Returns the most columns in which no word breaks and no phrase exceeds MAX_CELL_LINE_COUNT lines. */
-function selectColumnCount(entries: readonly string[], style: PrintStyle): number {
-	const { page, fontSize, characterWidthEm } = style;
-	const words = entries.flatMap((entry) => entry.split(" "));
-	const widestWordEm = Math.max(...words.map((word) => estimateTextWidth(word, characterWidthEm)));
-	const maxColumnCount = Math.floor(getContentSize(page).width / fontSize / MIN_COLUMN_WIDTH_EM);
-	for (let columnCount = maxColumnCount; columnCount > 1; columnCount--) {
-		const lineWidthEm = getCellLineWidthEm(columnCount, style);
-		const lineCounts = entries.map((entry) => estimateLineCount(entry, lineWidthEm, characterWidthEm));
-		if (widestWordEm <= lineWidthEm && Math.max(...lineCounts) <= MAX_CELL_LINE_COUNT) return columnCount;
-	}
-	return 1;
-}
-
-function createBlock(tab: TabContent, style: PrintStyle): PrintBlock {
+function createBlock(tab: TabContent, columnCount: number, style: PrintStyle): PrintBlock {
 	const { lineHeightEm, cellPaddingEm, minRowHeightEm, blockGap, borderWidth, headingPadding } =
 		PRINT_METRICS;
-	const columnCount = selectColumnCount(tab.words, style);
 	const lineWidthEm = getCellLineWidthEm(columnCount, style);
 	const rows = splitIntoChunks(tab.words, columnCount).map((words) => {
 		const lineCounts = words.map((word) => estimateLineCount(word, lineWidthEm, style.characterWidthEm));
@@ -90,18 +79,28 @@ function createBlock(tab: TabContent, style: PrintStyle): PrintBlock {
 	// The rest of the heading's line is for the "continued" label.
 	const nameWidth = getContentSize(style.page).width * 0.75;
 	const headingHeight = measureBoldText(tab.name, nameWidth, style.fontSize, style) + 2 * headingPadding;
-	return {
-		tab,
-		isContinuation: false,
-		columnCount,
-		frameHeight: blockGap + headingHeight + 3 * borderWidth,
-		rows,
-	};
+	const frameHeight = blockGap + headingHeight + 3 * borderWidth;
+	return { tab, isContinuation: false, columnCount, frameHeight, rows };
 }
 
 function measureBlocks(blocks: readonly PrintBlock[]): number {
 	const heights = blocks.flatMap((block) => [block.frameHeight, ...block.rows.map((row) => row.height)]);
 	return heights.reduce((sum, height) => sum + height, 0);
+}
+
+/** Tries each column count in which no word breaks, and returns the shortest block. A tie goes to more columns. */
+function createShortestBlock(tab: TabContent, style: PrintStyle): PrintBlock {
+	const words = tab.words.flatMap((entry) => entry.split(" "));
+	const minLineWidthEm = Math.max(
+		MIN_LINE_WIDTH_EM,
+		...words.map((word) => estimateTextWidth(word, style.characterWidthEm)),
+	);
+	let shortestBlock = createBlock(tab, 1, style);
+	for (let columnCount = 2; getCellLineWidthEm(columnCount, style) >= minLineWidthEm; columnCount++) {
+		const block = createBlock(tab, columnCount, style);
+		if (measureBlocks([block]) <= measureBlocks([shortestBlock])) shortestBlock = block;
+	}
+	return shortestBlock;
 }
 
 function countFittingRows(block: PrintBlock, availableHeight: number): number {
@@ -153,10 +152,21 @@ function expandRows(pages: PrintBlock[][], bodyHeight: number, fontSize: number)
 
 /** Returns the blocks of each page. Pages are computed here because WebKit ignores `break-after: avoid` and does not repeat table headers. */
 export function paginateBar({ title, tabs }: BarContent, style: PrintStyle): PrintBlock[][] {
-	const { titleFontSize, nameFieldWidth, footerHeight } = PRINT_METRICS;
+	const { nameFieldWidth, footerHeight } = PRINT_METRICS;
 	const { width, height } = getContentSize(style.page);
 	const bodyHeight =
-		height - footerHeight - measureBoldText(title, width - nameFieldWidth, titleFontSize, style);
-	const blocks = tabs.filter((tab) => tab.words.length > 0).map((tab) => createBlock(tab, style));
+		height - footerHeight - measureBoldText(title, width - nameFieldWidth, getTitleFontSize(title), style);
+	const blocks = tabs.filter((tab) => tab.words.length > 0).map((tab) => createShortestBlock(tab, style));
 	return expandRows(distributeBlocks(blocks, bodyHeight), bodyHeight, style.fontSize);
+}
+
+/** Returns the size of the words. Standard print is smaller when the bar would otherwise need a second page. */
+export function selectFontSize(
+	bar: BarContent,
+	style: Omit<PrintStyle, "fontSize">,
+	isLargePrint: boolean,
+): number {
+	if (isLargePrint) return FONT_SIZES.large;
+	const pageCount = paginateBar(bar, { ...style, fontSize: FONT_SIZES.standard }).length;
+	return pageCount > 1 ? FONT_SIZES.compact : FONT_SIZES.standard;
 }

@@ -1,20 +1,21 @@
-const WIDE_CHARACTER_PATTERN = /[mwMW@%&…—]/;
-const CAPITAL_OR_DIGIT_PATTERN = /[\p{Lu}\d]/u;
+const NARROW_CHARACTERS = "fijlrt.,'’";
+const WIDE_CHARACTERS = "mwMW@%&…—";
 // From here on, Unicode holds symbols, emoji and East Asian scripts, which fallback fonts draw at full width.
 const FIRST_FULL_WIDTH_CHARACTER = "\u2190";
-const FULL_WIDTH_EM = 1.3;
 
-function estimateCharacterWidth(character: string, characterWidthEm: number): number {
-	if (character >= FIRST_FULL_WIDTH_CHARACTER) return FULL_WIDTH_EM;
-	if (WIDE_CHARACTER_PATTERN.test(character)) return characterWidthEm * 1.8;
-	return CAPITAL_OR_DIGIT_PATTERN.test(character) ? characterWidthEm * 1.35 : characterWidthEm;
+/** Returns a multiple of the font's typical lowercase width. */
+function getRelativeWidth(character: string): number {
+	if (NARROW_CHARACTERS.includes(character)) return 0.7;
+	if (WIDE_CHARACTERS.includes(character)) return 1.8;
+	if (character >= FIRST_FULL_WIDTH_CHARACTER) return 2.4;
+	return character >= "a" && character <= "z" ? 1.05 : 1.35;
 }
 
-/** Returns a generous width in ems, given the width of a typical lowercase letter. */
+/** Returns a generous width in ems. */
 export function estimateTextWidth(text: string, characterWidthEm: number): number {
-	let widthEm = 0;
-	for (const character of text) widthEm += estimateCharacterWidth(character, characterWidthEm);
-	return widthEm;
+	let relativeWidth = 0;
+	for (const character of text) relativeWidth += getRelativeWidth(character);
+	return relativeWidth * characterWidthEm;
 }
 
 /** Wraps at spaces, and inside a word that is wider than the line. */

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useMemo, useState } from "react";
 import { usePlatform } from "@/platform/PlatformContext";
 import { loadFontFaceCss } from "../../fonts/fontFaceCss";
 import { WRITER_FONTS } from "../../fonts/fonts";
@@ -11,7 +11,7 @@ import {
 import { useSettings } from "../../settings/useSettings";
 import type { BarContent, TabContent } from "../barContent";
 import { createBarHtml, PRINT_FONT_FAMILY } from "./createBarHtml";
-import { type PrintStyle, paginateBar } from "./paginateBar";
+import { paginateBar, selectFontSize } from "./paginateBar";
 
 interface PrintOptions {
 	scope: "allTabs" | "selectedTab";
@@ -29,9 +29,7 @@ interface BarPrinting {
 	printBar(): Promise<boolean>;
 }
 
-const PAGE_MARGIN_PT = 36;
-const STANDARD_FONT_SIZE_PT = 13;
-const LARGE_FONT_SIZE_PT = 20;
+const PAGE_MARGIN_PT = 30;
 
 export function useBarPrinting(bar: BarContent, selectedTab: TabContent): BarPrinting {
 	const { printer, assetReader, regionCode } = usePlatform();
@@ -43,12 +41,14 @@ export function useBarPrinting(bar: BarContent, selectedTab: TabContent): BarPri
 		orientation: "portrait",
 		isLargePrint: false,
 	});
-	const printedBar = options.scope === "allTabs" ? bar : { ...bar, tabs: [selectedTab] };
-	const style: PrintStyle = {
-		page: createPageLayout(options.paperSize, options.orientation, PAGE_MARGIN_PT),
-		fontSize: options.isLargePrint ? LARGE_FONT_SIZE_PT : STANDARD_FONT_SIZE_PT,
-		characterWidthEm: WRITER_FONTS[fontId].characterWidthEm,
-	};
+	const { printedBar, style, pageCount } = useMemo(() => {
+		const content = options.scope === "allTabs" ? bar : { ...bar, tabs: [selectedTab] };
+		const page = createPageLayout(options.paperSize, options.orientation, PAGE_MARGIN_PT);
+		const { characterWidthEm } = WRITER_FONTS[fontId];
+		const fontSize = selectFontSize(content, { page, characterWidthEm }, options.isLargePrint);
+		const printStyle = { page, characterWidthEm, fontSize };
+		return { printedBar: content, style: printStyle, pageCount: paginateBar(content, printStyle).length };
+	}, [bar, selectedTab, options, fontId]);
 
 	async function printBar(): Promise<boolean> {
 		setStatus("printing");
@@ -67,7 +67,7 @@ export function useBarPrinting(bar: BarContent, selectedTab: TabContent): BarPri
 	return {
 		options,
 		updateOptions: (changes) => setOptions({ ...options, ...changes }),
-		pageCount: paginateBar(printedBar, style).length,
+		pageCount,
 		status,
 		printBar,
 	};
