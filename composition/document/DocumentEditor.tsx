@@ -47,6 +47,7 @@ export function DocumentEditor({ draft }: { draft: DocumentDraft }): ReactElemen
 					isReadOnly={isReadOnly || worksheet.isFullScreen}
 					renderPage={worksheet.renderPage}
 					noteButton={<NoteButton session={session} />}
+					barChoiceStorage={{ initialChoice: session.details, saveChoice: session.updateColumns }}
 					toolbarButtons={
 						<>
 							{worksheet.toolbarButton}

@@ -4,10 +4,14 @@ import { useReducedMotion } from "react-native-reanimated";
 import { AdultPinScreen } from "@/features/adult/screens/AdultPinScreen";
 import { LearnersScreen } from "@/features/adult/screens/LearnersScreen";
 import { AnalyticsScreen } from "@/features/analytics/screens/AnalyticsScreen";
+import { useLibraryLinks } from "@/features/resources/hooks/useLibraryLinks";
+import { BarResourcesScreen } from "@/features/resources/screens/BarResourcesScreen";
+import { ResourcePreviewScreen } from "@/features/resources/screens/ResourcePreviewScreen";
 import { AboutScreen } from "@/features/settings/screens/AboutScreen";
 import { ColourSettingsScreen } from "@/features/settings/screens/ColourSettingsScreen";
 import { FontSettingsScreen } from "@/features/settings/screens/FontSettingsScreen";
 import { MyWordsScreen } from "@/features/spelling/screens/MyWordsScreen";
+import { VocabBarEditorScreen } from "@/features/vocabulary/screens/VocabBarEditorScreen";
 import type { RootRoutes } from "@/shared/navigation/routes";
 import { DocumentScreen } from "../document/DocumentScreen";
 import { ReaderScreen } from "../reader/ReaderScreen";
@@ -18,6 +22,7 @@ const Stack = createNativeStackNavigator<RootRoutes>();
 
 export function RootNavigator(): ReactElement {
 	const isMotionReduced = useReducedMotion();
+	useLibraryLinks();
 	return (
 		<Stack.Navigator screenOptions={{ headerShown: false, animation: isMotionReduced ? "none" : "default" }}>
 			<Stack.Screen name="Tabs" component={TabNavigator} />
@@ -25,6 +30,9 @@ export function RootNavigator(): ReactElement {
 			{/* The iOS back swipe would compete with panning the canvas. */}
 			<Stack.Screen name="Workspace" component={WorkspaceRoute} options={{ gestureEnabled: false }} />
 			<Stack.Screen name="Reader" component={ReaderScreen} options={{ gestureEnabled: false }} />
+			<Stack.Screen name="VocabBarEditor" component={VocabBarEditorScreen} />
+			<Stack.Screen name="BarResources" component={BarResourcesScreen} />
+			<Stack.Screen name="ResourcePreview" component={ResourcePreviewScreen} />
 			<Stack.Screen name="FontSettings" component={FontSettingsScreen} />
 			<Stack.Screen name="ColourSettings" component={ColourSettingsScreen} />
 			<Stack.Screen name="MyWords" component={MyWordsScreen} />

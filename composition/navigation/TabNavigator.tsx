@@ -2,6 +2,7 @@ import { type BottomTabNavigationOptions, createBottomTabNavigator } from "@reac
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { ResourcesScreen } from "@/features/resources/screens/ResourcesScreen";
 import type { TabRoutes } from "@/shared/navigation/routes";
 import { Icon, type IconName } from "@/ui/atoms/Icon";
 import { useColours } from "@/ui/theme/theme";
@@ -42,6 +43,11 @@ export function TabNavigator(): ReactElement {
 				name="Library"
 				component={LibraryTab}
 				options={createTabOptions(t("tabs.library"), "folder-text", "folder-text-outline")}
+			/>
+			<Tabs.Screen
+				name="Resources"
+				component={ResourcesScreen}
+				options={createTabOptions(t("tabs.resources"), "compass", "compass-outline")}
 			/>
 			<Tabs.Screen
 				name="Settings"

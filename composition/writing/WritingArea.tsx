@@ -9,6 +9,9 @@ import { SpeakButton } from "@/features/editor/components/SpeakButton";
 import { useReadBack } from "@/features/editor/hooks/useReadBack";
 import type { EditorController } from "@/features/editor/services/EditorController";
 import { SpellingSupport } from "@/features/spelling/components/SpellingSupport";
+import { VocabBarPanel } from "@/features/vocabulary/components/panel/VocabBarPanel";
+import { WordsButton } from "@/features/vocabulary/components/panel/WordsButton";
+import { type BarChoiceStorage, useBarDock } from "@/features/vocabulary/hooks/useBarDock";
 import type { RecordWritingEvent } from "@/shared/events/useWritingEventRecorder";
 import { useAllowedTools } from "@/shared/tools/AllowedToolsContext";
 import { Toolbar } from "@/ui/molecules/Toolbar";
@@ -28,6 +31,8 @@ interface WritingAreaProps {
 	noteButton?: ReactNode;
 	/** ToolbarButtons after those of the writing tools. */
 	toolbarButtons?: ReactNode;
+	/** Without it, the chosen bar and tab last until the screen closes. */
+	barChoiceStorage?: BarChoiceStorage;
 }
 
 /** The page with its writing tools and lower toolbar. Its Screen needs `hasOwnBottomInset`. */
@@ -38,17 +43,22 @@ export function WritingArea({
 	renderPage,
 	noteButton,
 	toolbarButtons,
+	barChoiceStorage,
 }: WritingAreaProps): ReactElement {
 	const { t } = useTranslation("editor");
 	const allowedTools = useAllowedTools();
 	const isWide = useWindowDimensions().width >= WIDE_LAYOUT_MIN_WIDTH;
+	const hasVocabBars = allowedTools.vocab && !isReadOnly;
+	const barDock = useBarDock({ editor, isEnabled: hasVocabBars, storage: barChoiceStorage });
 	const readBack = useReadBack(editor, recordEvent);
 	const dictation = useDictation(editor);
 
 	const page = (
 		<View style={styles.fill}>
 			<EditorPage editor={editor} />
-			{allowedTools.spell && !isReadOnly && <SpellingSupport editor={editor} recordEvent={recordEvent} />}
+			{allowedTools.spell && !isReadOnly && (
+				<SpellingSupport barEntries={barDock.selection.entries} editor={editor} recordEvent={recordEvent} />
+			)}
 		</View>
 	);
 	return (
@@ -59,9 +69,14 @@ export function WritingArea({
 				{allowedTools.speech && <SpeakButton readBack={readBack} />}
 				{allowedTools.dictation && !isReadOnly && <DictateButton dictation={dictation} />}
 				{allowedTools.isUnrestricted && !isReadOnly && noteButton}
+				{hasVocabBars && <WordsButton dock={barDock} />}
 				{toolbarButtons}
 			</Toolbar>
-			<KeyboardSpacer />
+			{barDock.isVisible ? (
+				<VocabBarPanel dock={barDock} target={editor} onWordPreviewed={() => recordEvent("word_previewed")} />
+			) : (
+				<KeyboardSpacer />
+			)}
 		</>
 	);
 }
