@@ -8,6 +8,7 @@ import { EditorPage } from "@/features/editor/components/EditorPage";
 import { SpeakButton } from "@/features/editor/components/SpeakButton";
 import { useReadBack } from "@/features/editor/hooks/useReadBack";
 import type { EditorController } from "@/features/editor/services/EditorController";
+import { PredictButton } from "@/features/prediction/components/PredictButton";
 import { SpellingSupport } from "@/features/spelling/components/SpellingSupport";
 import { VocabBarPanel } from "@/features/vocabulary/components/panel/VocabBarPanel";
 import { WordsButton } from "@/features/vocabulary/components/panel/WordsButton";
@@ -16,6 +17,7 @@ import type { RecordWritingEvent } from "@/shared/events/useWritingEventRecorder
 import { useAllowedTools } from "@/shared/tools/AllowedToolsContext";
 import { Toolbar } from "@/ui/molecules/Toolbar";
 import { WIDE_LAYOUT_MIN_WIDTH } from "@/ui/tokens/layout";
+import { EditorPredictor } from "./EditorPredictor";
 import { KeyboardSpacer } from "./KeyboardSpacer";
 import { styles } from "./WritingArea.styles";
 
@@ -52,10 +54,14 @@ export function WritingArea({
 	const barDock = useBarDock({ editor, isEnabled: hasVocabBars, storage: barChoiceStorage });
 	const readBack = useReadBack(editor, recordEvent);
 	const dictation = useDictation(editor);
+	const canPredict = allowedTools.prediction && !isReadOnly;
 
 	const page = (
-		<View style={styles.fill}>
+		<View style={styles.page}>
 			<EditorPage editor={editor} />
+			{canPredict && (
+				<EditorPredictor editor={editor} recordEvent={recordEvent} barEntries={barDock.selection.entries} />
+			)}
 			{allowedTools.spell && !isReadOnly && (
 				<SpellingSupport barEntries={barDock.selection.entries} editor={editor} recordEvent={recordEvent} />
 			)}
@@ -67,6 +73,7 @@ export function WritingArea({
 			<DictationPreview dictation={dictation} />
 			<Toolbar label={t("toolbar.label")}>
 				{allowedTools.speech && <SpeakButton readBack={readBack} />}
+				{canPredict && <PredictButton />}
 				{allowedTools.dictation && !isReadOnly && <DictateButton dictation={dictation} />}
 				{allowedTools.isUnrestricted && !isReadOnly && noteButton}
 				{hasVocabBars && <WordsButton dock={barDock} />}

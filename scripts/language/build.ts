@@ -5,6 +5,7 @@ import { buildLexicon } from "./buildLexicon";
 import { buildMeanings } from "./buildMeanings";
 import { buildNgramModel } from "./buildNgramModel";
 import { buildSoundIndex } from "./buildSoundIndex";
+import { buildTopicModel } from "./buildTopicModel";
 import { readCorpus } from "./corpus";
 import { LANGUAGE_DIRECTORY } from "./readLanguageData";
 
@@ -18,6 +19,7 @@ async function buildLanguageData(corpusDirectory: string): Promise<void> {
 	const corpus = readCorpus(corpusDirectory);
 	const lexicon = new Lexicon(writeLanguageFile("lexicon.bin", await buildLexicon(corpus, corpusDirectory)));
 	writeLanguageFile("ngrams.bin", buildNgramModel(corpus, lexicon));
+	writeLanguageFile("topics.bin", buildTopicModel(corpus, lexicon));
 	writeLanguageFile("sounds.bin", buildSoundIndex(lexicon));
 	writeLanguageFile("meanings.bin", buildMeanings(lexicon));
 }

@@ -2,13 +2,15 @@ import { MeaningTable } from "../spelling/MeaningTable";
 import { SoundIndex } from "../spelling/SoundIndex";
 import { Lexicon } from "./Lexicon";
 import { NgramModel } from "./NgramModel";
+import { TopicModel } from "./TopicModel";
 
 /** The files in assets/language, without their extension. */
-export type LanguageFileName = "lexicon" | "ngrams" | "sounds" | "meanings";
+export type LanguageFileName = "lexicon" | "ngrams" | "topics" | "sounds" | "meanings";
 
 export interface LanguageData {
 	lexicon: Lexicon;
 	ngramModel: NgramModel;
+	topicModel: TopicModel;
 	soundIndex: SoundIndex;
 	meanings: MeaningTable;
 }
@@ -19,6 +21,7 @@ export function createLanguageData(getFileBytes: (name: LanguageFileName) => Uin
 	return {
 		lexicon,
 		ngramModel: new NgramModel(getFileBytes("ngrams"), lexicon),
+		topicModel: new TopicModel(getFileBytes("topics"), lexicon),
 		soundIndex: new SoundIndex(getFileBytes("sounds"), lexicon),
 		meanings: new MeaningTable(getFileBytes("meanings")),
 	};

@@ -4,11 +4,12 @@ import lexicon from "@/assets/language/lexicon.bin";
 import meanings from "@/assets/language/meanings.bin";
 import ngrams from "@/assets/language/ngrams.bin";
 import sounds from "@/assets/language/sounds.bin";
+import topics from "@/assets/language/topics.bin";
 import type { AssetReader } from "@/platform/AssetReader";
 import { usePlatform } from "@/platform/PlatformContext";
 import { createLanguageData, type LanguageData, type LanguageFileName } from "./languageData";
 
-const ASSET_IDS: Record<LanguageFileName, number> = { lexicon, ngrams, sounds, meanings };
+const ASSET_IDS: Record<LanguageFileName, number> = { lexicon, ngrams, topics, sounds, meanings };
 
 export type LanguageDataState =
 	{ status: "loading" } | { status: "failed"; retry(): void } | { status: "ready"; data: LanguageData };

@@ -17,6 +17,11 @@ const CLOSING_PUNCTUATION_PATTERN = /^[.,!?;:…)\]”’%]/;
 const NO_SPACE_NEEDED_PATTERN = /(?:^|\s|[([“‘]|(?:^|[\s([])["']|\S[-/])$/;
 const PRONOUN_I_PATTERN = /^i(?=$|\s|['’](?:m|d|ll|ve)\b)/;
 
+/** Returns the letters before the caret that a prediction completes and replaces. */
+export function getPartialWord(textBefore: string): string {
+	return PARTIAL_WORD_PATTERN.exec(textBefore.slice(textBefore.lastIndexOf(" ") + 1))?.[0] ?? "";
+}
+
 /** Leaves a first word with capitals of its own, such as "pH", unchanged. */
 function capitaliseFirstWord(text: string): string {
 	return /^\S*\p{Lu}/u.test(text) ? text : text.replace(/^\p{Ll}/u, (letter) => letter.toUpperCase());
@@ -63,7 +68,7 @@ export function planInsertion(
 ): InsertionPlan {
 	if (source === "key") return planKeyInsertion(context, text, hasAutoSpace);
 
-	const partialWord = (source === "prediction" && PARTIAL_WORD_PATTERN.exec(context.textBefore)?.[0]) || "";
+	const partialWord = source === "prediction" ? getPartialWord(context.textBefore) : "";
 	const wordRemainder = (partialWord && WORD_REMAINDER_PATTERN.exec(context.textAfter)?.[0]) || "";
 	// Letters after the caret are replaced only when they belong to `text`. Otherwise they are the next word.
 	const remainderLength = text.toLowerCase().endsWith(wordRemainder.toLowerCase()) ? wordRemainder.length : 0;

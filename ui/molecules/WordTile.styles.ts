@@ -1,6 +1,6 @@
 import { StyleSheet } from "react-native";
 import { MIN_TARGET_SIZE, RADIUS, SPACING } from "../tokens/layout";
-import { WORD_FONT_SIZE } from "./wordLayout";
+import { WORD_FONT_SIZE, WORD_LINE_HEIGHT } from "./wordLayout";
 
 export const styles = StyleSheet.create({
 	tile: { minHeight: MIN_TARGET_SIZE, flexDirection: "row", borderRadius: RADIUS.word },
@@ -13,6 +13,6 @@ export const styles = StyleSheet.create({
 		paddingVertical: 1,
 	},
 	wordWithoutSpeaker: { paddingRight: SPACING.md },
-	text: { fontSize: WORD_FONT_SIZE, lineHeight: 22 },
+	text: { fontSize: WORD_FONT_SIZE, lineHeight: WORD_LINE_HEIGHT },
 	speaker: { width: MIN_TARGET_SIZE, alignItems: "center", justifyContent: "center" },
 });

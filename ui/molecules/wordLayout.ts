@@ -8,6 +8,7 @@ export interface WordFont {
 }
 
 export const WORD_FONT_SIZE = 18;
+export const WORD_LINE_HEIGHT = 22;
 export const WORD_GRID_GAP = 6;
 const MIN_TILE_WIDTH = 130;
 
@@ -19,17 +20,28 @@ interface WordGridConstraints {
 	fontScale: number;
 }
 
+/** Returns the least width at which a WordTile does not break inside a word of `entry`. */
+export function estimateWordTileWidth(entry: string, font: WordFont, fontScale: number): number {
+	const longestWordLength = Math.max(...entry.split(" ").map((word) => word.length));
+	return (
+		longestWordLength * font.characterWidthEm * WORD_FONT_SIZE * fontScale + SPACING.md + MIN_TARGET_SIZE
+	);
+}
+
+/** Returns the height of a WordTile with one line of text. */
+export function getWordTileHeight(fontScale: number): number {
+	return Math.max(MIN_TARGET_SIZE, Math.ceil(WORD_LINE_HEIGHT * fontScale) + SPACING.xs);
+}
+
 /** Returns how many WordTile columns fit without breaking inside a word. Phrases wrap at their spaces. */
 export function getWordColumnCount(
 	entries: readonly string[],
 	{ gridWidth, maxColumnCount, font, fontScale }: WordGridConstraints,
 ): number {
-	const longestWordLength = Math.max(
-		0,
-		...entries.flatMap((entry) => entry.split(" ")).map((word) => word.length),
+	const tileWidth = Math.max(
+		MIN_TILE_WIDTH,
+		...entries.map((entry) => estimateWordTileWidth(entry, font, fontScale)),
 	);
-	const textWidth = longestWordLength * font.characterWidthEm * WORD_FONT_SIZE * fontScale;
-	const tileWidth = Math.max(MIN_TILE_WIDTH, textWidth + SPACING.md + MIN_TARGET_SIZE);
 	const fittingColumnCount = Math.floor((gridWidth + WORD_GRID_GAP) / (tileWidth + WORD_GRID_GAP));
 	return Math.max(1, Math.min(maxColumnCount, fittingColumnCount));
 }

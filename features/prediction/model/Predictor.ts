@@ -1,0 +1,148 @@
+import type { LanguageData } from "@/shared/lexicon/languageData";
+import type { ReadingLevel, SpellingVariant } from "@/shared/settings/settings";
+import { getPartialWord, matchCapitals } from "@/shared/text/insertion";
+import { normaliseWord } from "@/shared/text/words";
+import { getAdaptationText } from "./adaptationText";
+import { type CustomWord, hasRequiredContext } from "./customWords";
+import { type Candidate, OfferHistory } from "./OfferHistory";
+import { type Term, TermIndex } from "./TermIndex";
+import { WordScorer } from "./WordScorer";
+
+const CANDIDATES_PER_NGRAM_ORDER = 30;
+const MIN_SOUND_ALIKE_PREFIX_LENGTH = 3;
+/** Scales the likelihood of a misspelled prefix against that of a correct one. */
+const SOUND_ALIKE_WEIGHT = 1;
+/** The number of characters before a word that identify its position. */
+const POSITION_KEY_LENGTH = 100;
+
+export interface PredictionOptions {
+	readingLevel: ReadingLevel;
+	variant: SpellingVariant;
+	customWords?: readonly CustomWord[];
+	/** The whole text, which may lag behind typing. */
+	documentText?: string;
+}
+
+export interface Suggestion {
+	/** With the capitals that inserting it gives. */
+	text: string;
+	/** The number of leading characters that are already typed. Null for a sound-alike. */
+	matchedLength: number | null;
+}
+
+type Match = Candidate & ({ term: Term } | { text: string });
+
+/** The state that lasts while one word is typed. */
+interface WordPosition {
+	key: string;
+	scorer: WordScorer;
+	history: OfferHistory;
+}
+
+export class Predictor {
+	private readonly termIndex: TermIndex;
+	private position: WordPosition | null = null;
+
+	constructor(private readonly languageData: LanguageData) {
+		this.termIndex = new TermIndex(languageData);
+	}
+
+	/** Returns up to six suggestions, best first. Repeating a call gives the same result. */
+	predictWords(textBeforeCaret: string, options: PredictionOptions): Suggestion[] {
+		const typedPrefix = getPartialWord(textBeforeCaret);
+		const prefix = normaliseWord(typedPrefix);
+		const textBeforeWord = textBeforeCaret.slice(0, textBeforeCaret.length - typedPrefix.length);
+		// Insertion adds the space that is missing after punctuation, so the context needs it too.
+		const position = this.getPosition(
+			textBeforeWord.replace(/[.!?]["”]?$/, "$& "),
+			options.documentText ?? "",
+		);
+
+		const exactMatches = new Map<string, Match>();
+		for (const term of this.findExactTerms(prefix, position.scorer, options)) {
+			exactMatches.set(term.word, {
+				word: term.word,
+				term,
+				score: position.scorer.scoreTerm(term, typedPrefix),
+			});
+		}
+		for (const { normalisedText: word, text, boost } of this.findCustomWords(prefix, position.key, options)) {
+			exactMatches.set(word, { word, text, score: boost + (exactMatches.get(word)?.score ?? 0) });
+		}
+		const soundAlikes = this.findSoundAlikes(typedPrefix, position.scorer, options);
+
+		return position.history
+			.selectCandidates(prefix, [...exactMatches.values()], soundAlikes)
+			.map((match) => ({
+				text: matchCapitals(this.getDisplayText(match), typedPrefix, position.key),
+				matchedLength: match.word.startsWith(prefix) ? prefix.length : null,
+			}));
+	}
+
+	private getPosition(textBeforeWord: string, documentText: string): WordPosition {
+		const key = textBeforeWord.slice(-POSITION_KEY_LENGTH);
+		if (this.position?.key !== key) {
+			const terms = this.termIndex.readTerms(getAdaptationText(documentText, textBeforeWord));
+			this.position = {
+				key,
+				scorer: new WordScorer(this.languageData, key, terms),
+				history: new OfferHistory(),
+			};
+		}
+		return this.position;
+	}
+
+	private isAllowed(wordId: number, { readingLevel, variant }: PredictionOptions): boolean {
+		const { lexicon } = this.languageData;
+		return lexicon.getReadingLevel(wordId) <= readingLevel && lexicon.isSuggestible(wordId, variant);
+	}
+
+	private findExactTerms(prefix: string, scorer: WordScorer, options: PredictionOptions): Set<Term> {
+		const { lexicon, ngramModel } = this.languageData;
+		const isAllowed = (wordId: number): boolean => this.isAllowed(wordId, options);
+		const likelyTerms = ngramModel
+			.findLikelyWords(
+				scorer.ngramContext,
+				lexicon.findPrefixRange(prefix),
+				CANDIDATES_PER_NGRAM_ORDER,
+				isAllowed,
+			)
+			.map((wordId) => this.termIndex.getTerm(wordId));
+		const documentTerms = [...scorer.documentModel.words.counts.keys()].filter(
+			({ word, wordId }) => word.startsWith(prefix) && isAllowed(wordId),
+		);
+		return new Set([...likelyTerms, ...documentTerms]);
+	}
+
+	private findCustomWords(
+		prefix: string,
+		textBeforeWord: string,
+		{ customWords = [] }: PredictionOptions,
+	): CustomWord[] {
+		const context = normaliseWord(textBeforeWord);
+		return customWords.filter(
+			(customWord) => customWord.normalisedText.startsWith(prefix) && hasRequiredContext(customWord, context),
+		);
+	}
+
+	private findSoundAlikes(typedPrefix: string, scorer: WordScorer, options: PredictionOptions): Match[] {
+		if (typedPrefix.length < MIN_SOUND_ALIKE_PREFIX_LENGTH) return [];
+		return this.languageData.soundIndex
+			.findSoundAlikes(normaliseWord(typedPrefix))
+			.flatMap(({ wordId, cost }) => {
+				const term = this.termIndex.getTerm(wordId);
+				const customWord = options.customWords?.find(
+					({ normalisedText, requiredContext }) => normalisedText === term.word && requiredContext === "",
+				);
+				if (!customWord && !this.isAllowed(wordId, options)) return [];
+				const wordScore = scorer.scoreTerm(term, typedPrefix) + (customWord?.boost ?? 0);
+				return { word: term.word, term, score: wordScore * SOUND_ALIKE_WEIGHT * Math.exp(-cost) };
+			});
+	}
+
+	private getDisplayText(match: Match): string {
+		if ("text" in match) return match.text;
+		const displayWord = this.languageData.lexicon.getDisplayWord(match.term.wordId);
+		return match.term.isPossessive ? `${displayWord}'s` : displayWord;
+	}
+}
