@@ -1,6 +1,9 @@
+import { readLanguageData } from "@/scripts/language/readLanguageData";
+import { normaliseWord } from "@/shared/text/words";
 import { seedDocument } from "@/test/seedRecords";
 import { EditorDriver } from "./support/EditorDriver";
 import { expect, test } from "./support/fixtures";
+import { dragByTouch } from "./support/touch";
 
 async function startNewDocument(app, launchOptions) {
 	const editor = new EditorDriver(app);
@@ -28,6 +31,86 @@ test("a finished sentence is read back on its own", async ({ app }) => {
 	const editor = await startNewDocument(app);
 	await editor.typeText("Cats\nThe cat sat. ");
 	await expect.poll(() => app.getSpokenTexts()).toEqual(["The cat sat."]);
+});
+
+test("at reading level 1 the predictor offers only level-1 words", async ({ app }) => {
+	const { lexicon } = readLanguageData();
+	const editor = await startNewDocument(app, { settings: { readingLevel: 1 } });
+	await editor.typeText("beau");
+	await editor.getSuggestion("beautiful").waitFor();
+	const words = await editor.suggestions.allTextContents();
+	const levels = words.map((word) => lexicon.getReadingLevel(lexicon.findWordId(normaliseWord(word))));
+	expect(new Set(levels)).toEqual(new Set([1]));
+});
+
+test("a suggestion's speaker icon speaks the word without inserting it", async ({ app }) => {
+	const editor = await startNewDocument(app, { settings: { readingLevel: 1 } });
+	await editor.typeText("A beau");
+	await app.tapButtons("Hear beautiful");
+	await expect.poll(() => app.getSpokenTexts()).toEqual(["beautiful"]);
+	await editor.expectText("A beau");
+});
+
+test("typing continues after a tapped suggestion, and punctuation closes up", async ({ app }) => {
+	const editor = await startNewDocument(app);
+	await editor.typeText("It is beau");
+	await editor.getSuggestion("beautiful").tap();
+	await editor.expectText("It is beautiful ");
+	await editor.typeText(".");
+	await editor.expectText("It is beautiful.");
+});
+
+test("a word from a new vocabulary bar is inserted and logged as vocab_word", async ({ app, page }) => {
+	const editor = new EditorDriver(app);
+	await app.launchApp();
+	await app.tapButtons("New vocabulary bar");
+	await page.getByRole("textbox", { name: "Title" }).fill("Geography");
+	await app.tapButtons("Rename tab");
+	await page.getByRole("textbox", { name: "Tab name" }).fill("Volcano");
+	await app.tapButtons("Save");
+	await page.getByRole("textbox", { name: "Add a word or phrase" }).fill("magma");
+	await page.keyboard.press("Enter");
+	await app.tapButtons("Back");
+
+	await editor.createDocument();
+	await editor.typeText("Hot ");
+	await app.tapButtons("Words");
+	await page.getByRole("tab", { name: "Volcano" }).tap();
+	// The predictor, which comes first, may offer the bar's word too.
+	await app.getButton("magma").last().tap();
+	await editor.expectText("Hot magma ");
+	await expect.poll(() => editor.getEventCounts()).toEqual({ typed_word: 1, vocab_word: 1 });
+});
+
+test("the predictor keeps its moved and resized frame when the document is reopened", async ({ app }) => {
+	const { predictor } = await openSeededDocument(app, "Rock melts.");
+	const initialFrame = await predictor.boundingBox();
+	await dragByTouch(app.getButton("Resize predictor"), -100, -60);
+	await dragByTouch(app.getButton("Move predictor"), 40, -200);
+	await expect.poll(async () => (await predictor.boundingBox()).y).toBeLessThan(initialFrame.y - 200);
+	const movedFrame = await predictor.boundingBox();
+	expect(movedFrame.width).toBeLessThan(initialFrame.width);
+
+	await app.restartApp();
+	await app.openItem("Essay");
+	await expect.poll(() => predictor.boundingBox()).toEqual(movedFrame);
+});
+
+test.describe("with the keyboard up", () => {
+	test.use({ hasSimulatedKeyboard: true });
+
+	test("the caret's line stays above the predictor at the end of a long document", async ({ app, page }) => {
+		const editor = await openSeededDocument(app, "Rock melts.\n".repeat(60));
+		await editor.focusEnd();
+		await expect(page.getByTestId("simulated-keyboard")).toBeVisible();
+		await editor.typeText("\nLast line");
+		const lastLine = editor.frame.getByText("Last line");
+		await expect(lastLine).toBeInViewport();
+		await expect(async () => {
+			const { y, height } = await lastLine.boundingBox();
+			expect(y + height).toBeLessThanOrEqual((await editor.predictor.boundingBox()).y);
+		}).toPass();
+	});
 });
 
 test("formatted writing typed just before Back is there after a restart", async ({ app, page }) => {

@@ -6,6 +6,7 @@ import { HistoryButtons } from "@/features/editor/components/HistoryButtons";
 import type { DocumentSession } from "@/features/editor/hooks/useDocumentSession";
 import { useAllowedTools } from "@/shared/tools/AllowedToolsContext";
 import { IconButton } from "@/ui/atoms/IconButton";
+import { CollapsibleHeader } from "../writing/CollapsibleHeader";
 
 interface DocumentTopBarProps {
 	session: DocumentSession;
@@ -19,7 +20,7 @@ export function DocumentTopBar({ session, onBack }: DocumentTopBarProps): ReactE
 	const { isUnrestricted } = useAllowedTools();
 	const [isFormattingOpen, setIsFormattingOpen] = useState(false);
 	return (
-		<>
+		<CollapsibleHeader>
 			<DocumentHeader session={session} onBack={isUnrestricted ? onBack : undefined}>
 				{!isReadOnly && (
 					<>
@@ -35,6 +36,6 @@ export function DocumentTopBar({ session, onBack }: DocumentTopBarProps): ReactE
 				)}
 			</DocumentHeader>
 			{isFormattingOpen && !isReadOnly && <FormattingBar editor={editor} />}
-		</>
+		</CollapsibleHeader>
 	);
 }

@@ -19,6 +19,11 @@ export class EditorDriver {
 		await expect(this.textBox).toBeFocused();
 	}
 
+	/** Matches `word` with or without a capital. */
+	getSuggestion(word) {
+		return this.suggestions.filter({ hasText: new RegExp(`^${word}$`, "i") });
+	}
+
 	async focusEnd() {
 		await this.textBox.focus();
 		await this.page.keyboard.press("Control+End");
