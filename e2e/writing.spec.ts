@@ -76,8 +76,7 @@ test("a word from a new vocabulary bar is inserted and logged as vocab_word", as
 	await editor.typeText("Hot ");
 	await app.tapButtons("Words");
 	await page.getByRole("tab", { name: "Volcano" }).tap();
-	// The predictor, which comes first, may offer the bar's word too.
-	await app.getButton("magma").last().tap();
+	await app.tapButtons("magma");
 	await editor.expectText("Hot magma ");
 	await expect.poll(() => editor.getEventCounts()).toEqual({ typed_word: 1, vocab_word: 1 });
 });

@@ -45,6 +45,7 @@ export function DocumentEditor({ draft }: { draft: DocumentDraft }): ReactElemen
 					editor={editor}
 					recordEvent={session.recordEvent}
 					isReadOnly={isReadOnly || worksheet.isFullScreen}
+					isPredictorHidden={isFindOpen}
 					renderPage={worksheet.renderPage}
 					noteButton={<NoteButton session={session} />}
 					barChoiceStorage={{ initialChoice: session.details, saveChoice: session.updateColumns }}

@@ -16,6 +16,7 @@ import { IconButton } from "@/ui/atoms/IconButton";
 import { Screen } from "@/ui/molecules/Screen";
 import { ScreenHeader } from "@/ui/molecules/ScreenHeader";
 import { ToolbarButton } from "@/ui/molecules/ToolbarButton";
+import { CollapsibleHeader } from "../writing/CollapsibleHeader";
 import { WritingArea } from "../writing/WritingArea";
 
 interface AnswerEditorProps {
@@ -57,27 +58,29 @@ export function AnswerEditor({ reader, field, ...props }: AnswerEditorProps): Re
 	useBackButton(useIsFocused(), closeEditor);
 	return (
 		<Screen isFullBleed hasOwnBottomInset>
-			<ScreenHeader
-				title={t("answer.title")}
-				subtitle={t("answer.page", { number: field.pageIndex + 1 })}
-				onBack={closeEditor}
-			>
-				<HistoryButtons editor={editor} />
-				<IconButton
-					icon="chevron-up"
-					iconSize={28}
-					label={t("answer.previous")}
-					isDisabled={!previousField}
-					onPress={() => previousField && answers.activateField(previousField)}
-				/>
-				<IconButton
-					icon="chevron-down"
-					iconSize={28}
-					label={t("answer.next")}
-					isDisabled={!nextField}
-					onPress={() => nextField && answers.activateField(nextField)}
-				/>
-			</ScreenHeader>
+			<CollapsibleHeader>
+				<ScreenHeader
+					title={t("answer.title")}
+					subtitle={t("answer.page", { number: field.pageIndex + 1 })}
+					onBack={closeEditor}
+				>
+					<HistoryButtons editor={editor} />
+					<IconButton
+						icon="chevron-up"
+						iconSize={28}
+						label={t("answer.previous")}
+						isDisabled={!previousField}
+						onPress={() => previousField && answers.activateField(previousField)}
+					/>
+					<IconButton
+						icon="chevron-down"
+						iconSize={28}
+						label={t("answer.next")}
+						isDisabled={!nextField}
+						onPress={() => nextField && answers.activateField(nextField)}
+					/>
+				</ScreenHeader>
+			</CollapsibleHeader>
 			<SaveFailureNotice autosave={autosave} />
 			<WritingArea
 				editor={editor}

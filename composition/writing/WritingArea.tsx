@@ -19,6 +19,7 @@ import { Toolbar } from "@/ui/molecules/Toolbar";
 import { WIDE_LAYOUT_MIN_WIDTH } from "@/ui/tokens/layout";
 import { EditorPredictor } from "./EditorPredictor";
 import { KeyboardSpacer } from "./KeyboardSpacer";
+import { ToolErrorBoundary } from "./ToolErrorBoundary";
 import { styles } from "./WritingArea.styles";
 
 interface WritingAreaProps {
@@ -27,6 +28,8 @@ interface WritingAreaProps {
 	recordEvent: RecordWritingEvent;
 	/** Hides every tool that changes the text. */
 	isReadOnly?: boolean;
+	/** Set while the keyboard types into another field, such as Find. */
+	isPredictorHidden?: boolean;
 	/** Lays out the page with its overlays. Moving `page` to another parent restarts the WebView. */
 	renderPage?(page: ReactElement): ReactNode;
 	/** The voice note button, where the text can hold one. */
@@ -37,11 +40,14 @@ interface WritingAreaProps {
 	barChoiceStorage?: BarChoiceStorage;
 }
 
+const NO_EDITING_TOOLS = { prediction: false, spell: false, vocab: false, dictation: false };
+
 /** The page with its writing tools and lower toolbar. Its Screen needs `hasOwnBottomInset`. */
 export function WritingArea({
 	editor,
 	recordEvent,
 	isReadOnly,
+	isPredictorHidden,
 	renderPage,
 	noteButton,
 	toolbarButtons,
@@ -49,41 +55,50 @@ export function WritingArea({
 }: WritingAreaProps): ReactElement {
 	const { t } = useTranslation("editor");
 	const allowedTools = useAllowedTools();
+	const tools = isReadOnly ? { ...allowedTools, ...NO_EDITING_TOOLS } : allowedTools;
 	const isWide = useWindowDimensions().width >= WIDE_LAYOUT_MIN_WIDTH;
-	const hasVocabBars = allowedTools.vocab && !isReadOnly;
-	const barDock = useBarDock({ editor, isEnabled: hasVocabBars, storage: barChoiceStorage });
 	const readBack = useReadBack(editor, recordEvent);
 	const dictation = useDictation(editor);
-	const canPredict = allowedTools.prediction && !isReadOnly;
+	const barDock = useBarDock({ editor, isEnabled: tools.vocab, storage: barChoiceStorage });
+	const wordToolProps = { editor, recordEvent, barEntries: barDock.selection.entries };
+	// A phone has room for the text and either the predictor or the bar.
+	const isPredictorDisplaced = barDock.isVisible && !isWide;
+	const hasPredictor = tools.prediction && !isPredictorHidden && !isPredictorDisplaced;
 
 	const page = (
 		<View style={styles.page}>
 			<EditorPage editor={editor} />
-			{canPredict && (
-				<EditorPredictor editor={editor} recordEvent={recordEvent} barEntries={barDock.selection.entries} />
-			)}
-			{allowedTools.spell && !isReadOnly && (
-				<SpellingSupport barEntries={barDock.selection.entries} editor={editor} recordEvent={recordEvent} />
-			)}
+			<ToolErrorBoundary editor={editor}>
+				{hasPredictor && <EditorPredictor {...wordToolProps} />}
+				{tools.spell && <SpellingSupport {...wordToolProps} />}
+			</ToolErrorBoundary>
 		</View>
 	);
 	return (
 		<>
 			<View style={[styles.fill, isWide && styles.wideMargins]}>{renderPage ? renderPage(page) : page}</View>
-			<DictationPreview dictation={dictation} />
-			<Toolbar label={t("toolbar.label")}>
-				{allowedTools.speech && <SpeakButton readBack={readBack} />}
-				{canPredict && <PredictButton />}
-				{allowedTools.dictation && !isReadOnly && <DictateButton dictation={dictation} />}
-				{allowedTools.isUnrestricted && !isReadOnly && noteButton}
-				{hasVocabBars && <WordsButton dock={barDock} />}
-				{toolbarButtons}
-			</Toolbar>
-			{barDock.isVisible ? (
-				<VocabBarPanel dock={barDock} target={editor} onWordPreviewed={() => recordEvent("word_previewed")} />
-			) : (
-				<KeyboardSpacer />
-			)}
+			<ToolErrorBoundary editor={editor}>
+				<DictationPreview dictation={dictation} />
+				<Toolbar label={t("toolbar.label")}>
+					{tools.speech && <SpeakButton readBack={readBack} />}
+					{tools.dictation && <DictateButton dictation={dictation} />}
+					{tools.isUnrestricted && !isReadOnly && noteButton}
+					{tools.prediction && (
+						<PredictButton isDisplaced={isPredictorDisplaced} onRestore={barDock.showKeyboard} />
+					)}
+					{tools.vocab && <WordsButton dock={barDock} />}
+					{toolbarButtons}
+				</Toolbar>
+				{barDock.isVisible ? (
+					<VocabBarPanel
+						dock={barDock}
+						target={editor}
+						onWordPreviewed={() => recordEvent("word_previewed")}
+					/>
+				) : (
+					<KeyboardSpacer />
+				)}
+			</ToolErrorBoundary>
 		</>
 	);
 }

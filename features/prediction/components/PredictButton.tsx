@@ -3,17 +3,30 @@ import { useTranslation } from "react-i18next";
 import { useSettings, useSettingsStore } from "@/shared/settings/useSettings";
 import { ToolbarButton } from "@/ui/molecules/ToolbarButton";
 
-export function PredictButton(): ReactElement {
+interface PredictButtonProps {
+	/** True while another panel has the predictor's space. */
+	isDisplaced?: boolean;
+	/** Closes that panel. */
+	onRestore?(): void;
+}
+
+export function PredictButton({ isDisplaced, onRestore }: PredictButtonProps): ReactElement {
 	const { t } = useTranslation("prediction");
 	const settingsStore = useSettingsStore();
-	const isVisible = useSettings((settings) => settings.isPredictorVisible);
+	const isVisible = useSettings((settings) => settings.isPredictorVisible) && !isDisplaced;
+
+	function togglePredictor(): void {
+		settingsStore.setState({ isPredictorVisible: !isVisible });
+		if (isDisplaced) onRestore?.();
+	}
+
 	return (
 		<ToolbarButton
 			icon="lightbulb-on-outline"
 			label={t("toggle")}
 			isActive={isVisible}
 			isPanelToggle
-			onPress={() => settingsStore.setState({ isPredictorVisible: !isVisible })}
+			onPress={togglePredictor}
 		/>
 	);
 }
