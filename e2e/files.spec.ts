@@ -3,22 +3,18 @@ import { createDocx, createListItemXml, createNumberingXml } from "@/test/docxFi
 import { createFormPdf, createScannedPdf, createTextPdf } from "@/test/pdfFixtures";
 import { seedDocument, seedWorksheet } from "@/test/seedRecords";
 import { expect, test } from "./support/fixtures";
+import { pickFile } from "./support/pickFile";
 import { ReaderDriver } from "./support/ReaderDriver";
 import { dragByTouch } from "./support/touch";
 
 const LONG_FILE_PAGES = Array.from({ length: 30 }, (_, index) => [`This is part ${index + 1} of the story.`]);
 
-test("an answer typed into a worksheet's field is there after reopening", async ({ app, page }) => {
+test("an answer typed into a worksheet's field is there after reopening", async ({ app }) => {
 	const reader = new ReaderDriver(app);
 	await app.launchApp({ seed: (storage) => seedDocument(storage, { title: "Essay" }) });
 	await app.openItem("Essay");
-	const fileChooser = page.waitForEvent("filechooser");
-	await app.tapButtons("Sheet", "Open file");
-	await (await fileChooser).setFiles({
-		name: "Paper.pdf",
-		mimeType: "application/pdf",
-		buffer: Buffer.from(await createFormPdf()),
-	});
+	await app.tapButtons("Sheet");
+	await pickFile(app, "Open file", "Paper.pdf", await createFormPdf());
 	await reader.getAnswer("1 (a)").tap();
 	await reader.typeAnswer("Destructive");
 	await app.tapButtons("Done");
@@ -115,6 +111,23 @@ test("a long file has at most three drawn pages", async ({ app }) => {
 	await section.scrollIntoViewIfNeeded();
 	await expect(section.locator("canvas")).toBeVisible();
 	await expect(reader.frame.locator("canvas")).toHaveCount(3);
+});
+
+test("a pinch enlarges the page", async ({ app, page }) => {
+	const reader = new ReaderDriver(app);
+	await reader.openFile(await createFormPdf());
+	const session = await page.context().newCDPSession(page);
+	for (const [type, spread] of [
+		["touchStart", 40],
+		["touchMove", 60],
+		["touchMove", 80],
+	]) {
+		const touchPoints = [-spread, spread].map((offset, id) => ({ id, x: 195 + offset, y: 400 }));
+		await session.send("Input.dispatchTouchEvent", { type, touchPoints });
+	}
+	await expect
+		.poll(async () => (await reader.frame.locator("section").first().boundingBox()).width)
+		.toBeGreaterThan(700);
 });
 
 test("a scan is displayed, with a notice that it has no text", async ({ app, page }) => {

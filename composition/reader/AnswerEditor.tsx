@@ -5,8 +5,9 @@ import { HistoryButtons } from "@/features/editor/components/HistoryButtons";
 import { useEditor } from "@/features/editor/hooks/useEditor";
 import { QuestionLayout } from "@/features/reader/components/QuestionLayout";
 import { useAnswerEventRecorder } from "@/features/reader/hooks/useAnswerEventRecorder";
-import { usePageQuery } from "@/features/reader/hooks/usePageQuery";
+import { useFieldQuery } from "@/features/reader/hooks/useFieldQuery";
 import type { ReaderSession } from "@/features/reader/hooks/useReaderSession";
+import type { BarChoiceStorage } from "@/features/vocabulary/hooks/useBarDock";
 import { useBackButton } from "@/platform/useBackButton";
 import { SaveFailureNotice } from "@/shared/autosave/SaveFailureNotice";
 import type { RecordWritingEvent } from "@/shared/events/useWritingEventRecorder";
@@ -22,12 +23,13 @@ import { WritingArea } from "../writing/WritingArea";
 interface AnswerEditorProps {
 	reader: ReaderSession;
 	field: AnswerField;
+	barChoiceStorage: BarChoiceStorage;
 	/** Receives the writing events instead of the PDF's own Document. */
 	recordEvent?: RecordWritingEvent;
 }
 
 /** Edits one text field or answer box at full size, below its question, with every writing tool. */
-export function AnswerEditor({ reader, field, ...props }: AnswerEditorProps): ReactElement {
+export function AnswerEditor({ reader, field, barChoiceStorage, ...props }: AnswerEditorProps): ReactElement {
 	const { t } = useTranslation(["reader", "common"]);
 	const { answers, autosave, playback } = reader;
 	const recordOwnEvent = useAnswerEventRecorder(reader);
@@ -43,10 +45,8 @@ export function AnswerEditor({ reader, field, ...props }: AnswerEditorProps): Re
 		onChange: (body, fieldName) => answers.setText(fieldName, getPlainText(body)),
 		onFlush: () => autosave.flush(),
 	});
-	const previousField = usePageQuery(reader, ["previousField", field], (page) =>
-		page.findAdjacentField(field, -1),
-	);
-	const nextField = usePageQuery(reader, ["nextField", field], (page) => page.findAdjacentField(field, 1));
+	const previousField = useFieldQuery(reader, field, (page) => page.findAdjacentField(field, -1));
+	const nextField = useFieldQuery(reader, field, (page) => page.findAdjacentField(field, 1));
 	useEffect(() => playback.reading.stop(), [playback]);
 
 	async function closeEditor(): Promise<void> {
@@ -85,6 +85,7 @@ export function AnswerEditor({ reader, field, ...props }: AnswerEditorProps): Re
 			<WritingArea
 				editor={editor}
 				recordEvent={recordEvent}
+				barChoiceStorage={barChoiceStorage}
 				renderPage={(page) => (
 					<QuestionLayout reader={reader} field={field}>
 						{page}

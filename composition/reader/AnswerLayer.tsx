@@ -1,7 +1,8 @@
-import { type ReactElement, type ReactNode, useSyncExternalStore } from "react";
+import { type ReactElement, type ReactNode, useState, useSyncExternalStore } from "react";
 import { StyleSheet, View } from "react-native";
 import { ChoiceSheet } from "@/features/reader/components/ChoiceSheet";
 import type { ReaderSession } from "@/features/reader/hooks/useReaderSession";
+import type { BarChoiceStorage } from "@/features/vocabulary/hooks/useBarDock";
 import type { RecordWritingEvent } from "@/shared/events/useWritingEventRecorder";
 import { AnswerEditor } from "./AnswerEditor";
 import { styles } from "./reader.styles";
@@ -23,6 +24,11 @@ export function AnswerLayer({ reader, recordEvent, children }: AnswerLayerProps)
 		store?.subscribe ?? subscribeToNothing,
 		() => store?.getState().field ?? null,
 	);
+	// The bar chosen for one answer stays chosen for the next.
+	const [barChoice, setBarChoice] = useState<BarChoiceStorage["initialChoice"]>({
+		vocabBarId: null,
+		vocabTabId: null,
+	});
 	const isWriting = field !== null && field.kind !== "dropdown";
 	return (
 		<View style={styles.fill}>
@@ -31,7 +37,12 @@ export function AnswerLayer({ reader, recordEvent, children }: AnswerLayerProps)
 			</View>
 			{reader && isWriting && (
 				<View style={StyleSheet.absoluteFill}>
-					<AnswerEditor reader={reader} field={field} recordEvent={recordEvent} />
+					<AnswerEditor
+						reader={reader}
+						field={field}
+						recordEvent={recordEvent}
+						barChoiceStorage={{ initialChoice: barChoice, saveChoice: setBarChoice }}
+					/>
 				</View>
 			)}
 			{reader && <ChoiceSheet answers={reader.answers} field={isWriting ? null : field} />}

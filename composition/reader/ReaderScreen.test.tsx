@@ -1,4 +1,4 @@
-import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { act, screen, userEvent } from "@testing-library/react-native";
 import { documents } from "@/db/schema/documents";
 import { worksheets } from "@/db/schema/worksheets";
 import { writingEvents } from "@/db/schema/writingEvents";
@@ -110,5 +110,5 @@ test("characters that the PDF cannot show are named before printing", async () =
 	await openReader({ fieldValues: { reasons: "火" } });
 	services.pdfPage.api.fillPdf = () => ({ byteCount: 4, missingCharacters: ["火"] });
 	await pressButtons("Menu", "Print");
-	await waitFor(() => expect(screen.getByText("These will be empty boxes in the PDF: 火")).toBeOnTheScreen());
+	expect(await screen.findByText("These will be empty boxes in the PDF: 火")).toBeOnTheScreen();
 });

@@ -28,6 +28,7 @@ function Reader({ reader, onBack }: { reader: ReaderSession; onBack(): void }): 
 	const isWide = useWindowDimensions().width >= WIDE_LAYOUT_MIN_WIDTH;
 	const pageIndex = useStore(reader.viewer.statusStore, (state) => state.position.pageIndex);
 	const pageCount = useStore(reader.viewer.statusStore, (state) => state.pageCount);
+	const hasFailed = useStore(reader.viewer.statusStore, (state) => state.status === "failed");
 	const actions = useReaderActions(reader);
 	const [isMenuOpen, setIsMenuOpen] = useState(false);
 	const subtitle =
@@ -49,7 +50,7 @@ function Reader({ reader, onBack }: { reader: ReaderSession; onBack(): void }): 
 				<SaveFailureNotice autosave={reader.autosave} />
 				<ReaderView reader={reader} style={isWide && styles.wideView} />
 				<BoxControls reader={reader}>
-					<PlaybackBar reader={reader} isCompact={isWide} />
+					{!hasFailed && <PlaybackBar reader={reader} isCompact={isWide} />}
 				</BoxControls>
 				<ReaderMenu
 					reader={reader}

@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { DocumentSession } from "@/features/editor/hooks/useDocumentSession";
@@ -33,7 +34,7 @@ export function useDocumentWorksheet(session: DocumentSession): DocumentWorkshee
 	const isOpen = reader !== null && layout !== "closed";
 	const isFullScreen = isOpen && layout === "fullScreen";
 	const closeSheet = (): void => setOpenSheet(null);
-	useBackButton(isFullScreen, () => setLayout("split"));
+	useBackButton(useIsFocused() && isFullScreen, () => setLayout("split"));
 
 	function attachWorksheet(worksheetId: string | null): void {
 		// Unsaved answers keep their worksheet open, below the notice of the failure.
@@ -43,6 +44,8 @@ export function useDocumentWorksheet(session: DocumentSession): DocumentWorkshee
 	}
 
 	function toggleWorksheet(): void {
+		reader?.playback.reading.pause();
+		reader?.answers.deselectBox();
 		if (reader) setLayout(isOpen ? "closed" : "split");
 		else setOpenSheet("picker");
 	}

@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { type ReactElement, type ReactNode, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -70,7 +71,7 @@ export function BoxControls({ reader, children }: { reader: ReaderSession; child
 		state.answerBoxes.find(({ fieldName }) => fieldName === state.selectedBoxName),
 	);
 	const isActive = isPlacingBox || box !== undefined;
-	useBackButton(isPlacingBox, answers.deselectBox);
+	useBackButton(useIsFocused() && isPlacingBox, answers.deselectBox);
 	useEffect(() => {
 		if (isActive) playback.reading.stop();
 	}, [isActive, playback]);

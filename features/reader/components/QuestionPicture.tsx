@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
 import type { AnswerField } from "@/shared/pdf/messages";
 import { MAX_CONTENT_WIDTH } from "@/ui/tokens/layout";
-import { usePageQuery } from "../hooks/usePageQuery";
+import { useFieldQuery } from "../hooks/useFieldQuery";
 import type { ReaderSession } from "../hooks/useReaderSession";
 import { styles } from "./QuestionCard.styles";
 
@@ -18,7 +18,7 @@ interface QuestionPictureProps {
 export function QuestionPicture({ reader, field, maxHeight }: QuestionPictureProps): ReactElement {
 	const { t } = useTranslation("reader");
 	const scrollRef = useRef<ScrollView>(null);
-	const image = usePageQuery(reader, ["questionImage", field], (page) => page.renderQuestionImage(field));
+	const image = useFieldQuery(reader, field, (page) => page.renderQuestionImage(field));
 	return (
 		<ScrollView
 			ref={scrollRef}

@@ -1,5 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useCallback, useEffect, useMemo, useState } from "react";
+import { useCallback, useEffect, useEffectEvent, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { AppDatabase } from "@/db/database";
 import { findAnswerDocumentId, isEndedExamPaper } from "@/db/repositories/answers";
@@ -87,6 +87,7 @@ export function useReaderSession(worksheetId: string | null, isReadOnly = false)
 	const [opened, setOpened] = useState(() => worksheet && openWorksheet(worksheet));
 	if (opened?.worksheetId !== worksheet?.id) setOpened(worksheet && openWorksheet(worksheet));
 	const viewer = opened?.viewer;
+	useEffect(() => () => viewer?.disconnectPage(), [viewer]);
 	useViewerAppearance(viewer);
 	usePositionSaving(viewer, opened?.worksheetId);
 	useEffect(() => {
@@ -99,8 +100,13 @@ export function useReaderSession(worksheetId: string | null, isReadOnly = false)
 	);
 	const isFocused = useIsFocused();
 	useEffect(() => () => playback?.reading.stop(), [playback]);
+	// A screen above this one can have answered the same worksheet.
+	const reloadAnswers = useEffectEvent(() => {
+		if (worksheet && autosave.statusStore.getState() === "saved") opened?.answers.loadAnswers(worksheet);
+	});
 	useEffect(() => {
-		if (!isFocused) playback?.reading.pause();
+		if (isFocused) reloadAnswers();
+		else playback?.reading.pause();
 	}, [playback, isFocused]);
 
 	return worksheet && opened && playback ? { ...opened, worksheet, playback, autosave, canAnswer } : null;

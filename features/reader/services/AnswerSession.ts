@@ -14,7 +14,7 @@ interface AnswerDependencies {
 /** Changes a PDF's answers, which live in the viewer's state, and tracks the field that is open for editing. */
 export class AnswerSession {
 	readonly openFieldStore = createStore<{ field: AnswerField | null }>(() => ({ field: null }));
-	private readonly writtenFieldNames: Set<string>;
+	private writtenFieldNames: Set<string>;
 
 	constructor(
 		private readonly viewer: Viewer,
@@ -22,6 +22,12 @@ export class AnswerSession {
 		private readonly dependencies: AnswerDependencies,
 	) {
 		this.writtenFieldNames = new Set(writtenFieldNames);
+	}
+
+	/** Replaces the answers without saving them. */
+	loadAnswers({ fieldValues, answerBoxes, writtenFieldNames }: StoredAnswers): void {
+		this.writtenFieldNames = new Set(writtenFieldNames);
+		this.viewer.stateStore.setState({ fieldValues, answerBoxes });
 	}
 
 	getValue(field: AnswerField): string {

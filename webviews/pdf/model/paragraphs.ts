@@ -50,9 +50,9 @@ function joinLines(lines: Line[]): TextRun[] {
 	return runs;
 }
 
-/** Returns the 75th percentile of the characters' font sizes, which long footnotes do not lower. */
+/** Returns the 60th percentile of the characters' font sizes, which long footnotes do not lower. */
 function getBodyFontSize(runs: TextRun[]): number {
-	let remainingLength = runs.reduce((sum, run) => sum + run.text.length, 0) * 0.75;
+	let remainingLength = runs.reduce((sum, run) => sum + run.text.length, 0) * 0.6;
 	for (const run of [...runs].sort((first, second) => first.fontSize - second.fontSize)) {
 		remainingLength -= run.text.length;
 		if (remainingLength <= 0) return run.fontSize;
@@ -65,6 +65,7 @@ function createParagraph(lines: Line[], bodyFontSize: number): Paragraph {
 	const text = joinRuns(runs);
 	const isHeading =
 		text.length <= MAX_HEADING_LENGTH &&
+		!/^\p{Ll}/u.test(text) &&
 		runs.every((run) => run.block?.isHeading || run.fontSize >= bodyFontSize * HEADING_SIZE_RATIO);
 	return { text, runs, role: isHeading ? "heading" : "body", bounds: getRunBounds(runs) };
 }

@@ -29,6 +29,12 @@ function PdfPageContent({ page, pageIndex }: { page: PageContent; pageIndex: num
 	);
 }
 
+/** Memoised, because React parses the HTML again on each render. */
+const WordFile = memo(({ html }: { html: string }) => (
+	// biome-ignore lint/security/noDangerouslySetInnerHtml: the app's renderer escaped the file's text.
+	<div className="word-file" dangerouslySetInnerHTML={{ __html: html }} />
+));
+
 /** Every page has a section, so that the scroll height is right. Its content exists only when needed. */
 export const PageSection = memo(({ source, pageIndex }: { source: ViewerSource; pageIndex: number }) => {
 	const isPageView = useViewerState((state) => state.viewMode === "page");
@@ -55,10 +61,7 @@ export const PageSection = memo(({ source, pageIndex }: { source: ViewerSource; 
 			{!isPageView && source.pageCount > 1 && <header>{label}</header>}
 			{"pdf" in content && isPageView && isMounted && <PageCanvas pdf={content.pdf} pageIndex={pageIndex} />}
 			{"pdf" in content && hasContent && <PdfPageContent page={page} pageIndex={pageIndex} />}
-			{"html" in content && (
-				// biome-ignore lint/security/noDangerouslySetInnerHtml: the app's renderer escaped the file's text.
-				<div className="word-file" dangerouslySetInnerHTML={{ __html: content.html }} />
-			)}
+			{"html" in content && <WordFile html={content.html} />}
 			{page && sentence && <Highlight key={String(isPageView)} sentence={sentence} />}
 		</section>
 	);

@@ -63,6 +63,7 @@ export class PositionTracker {
 	async renderOverlays(pageIndex: number): Promise<void> {
 		await this.source.loadPage(pageIndex);
 		flushSync(() => usePageState.setState({ targetPageIndex: pageIndex }));
+		await document.fonts.ready;
 	}
 
 	private handleViewportChange(): void {

@@ -1,6 +1,7 @@
 import type { AnswerBox } from "@/db/schema/worksheets";
 import type { Direction, QuestionImage } from "@/shared/pdf/messages";
 import { type LocatedField, locateFields } from "../model/locateFields";
+import type { Annotation } from "../model/widgets";
 import { renderRegion } from "./renderRegion";
 import { filterBoxes, useViewerState, type ViewerSource } from "./viewerStore";
 
@@ -9,10 +10,22 @@ const QUESTION_IMAGE_PIXEL_WIDTH = 1400;
 const QUESTION_IMAGE_HEIGHT = 0.5;
 const MIN_QUESTION_IMAGE_HEIGHT = 0.1;
 
+/** Much cheaper than extracting the page. A damaged page has none. */
+async function hasTextWidget({ content }: ViewerSource, pageIndex: number): Promise<boolean> {
+	if (!("pdf" in content)) return false;
+	const annotations: Annotation[] = await content.pdf
+		.getPage(pageIndex + 1)
+		.then((page) => page.getAnnotations())
+		.catch(() => []);
+	return annotations.some(({ fieldType }) => fieldType === "Tx");
+}
+
 async function listWritableFields(source: ViewerSource, pageIndex: number): Promise<LocatedField[]> {
-	const page = await source.loadPage(pageIndex);
 	const boxes = filterBoxes(useViewerState.getState().answerBoxes, pageIndex);
-	return locateFields(page, boxes).filter(({ kind }) => kind === "text" || kind === "box");
+	if (boxes.length === 0 && !(await hasTextWidget(source, pageIndex))) return [];
+	return locateFields(await source.loadPage(pageIndex), boxes).filter(
+		({ kind }) => kind === "text" || kind === "box",
+	);
 }
 
 export async function describeBox(
