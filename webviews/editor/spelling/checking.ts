@@ -24,7 +24,7 @@ interface Chunk {
 	sent: PositionRange;
 }
 
-const CHUNK_LENGTH = 600;
+const CHUNK_LENGTH = 400;
 const NEIGHBOUR_LENGTH = 40;
 const CONTEXT_LENGTH = 150;
 /** The pause before each request leaves the app's thread free for keystrokes. */
