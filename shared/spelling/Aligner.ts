@@ -83,6 +83,11 @@ export class Aligner {
 		return (row.costs[this.typed.length] as number) + LETTER_CREDIT * this.typed.length;
 	}
 
+	/** Returns the lowest `minCost` that one more symbol can lead to, unless a span edit applies. */
+	getNextCostBound(row: AlignmentRow): number {
+		return row.minCost - LETTER_CREDIT;
+	}
+
 	/** Computes the row after one more intended symbol, given as a character code below 128. */
 	extendRow(previous: AlignmentRow, symbol: number): AlignmentRow {
 		const { insertions } = this;

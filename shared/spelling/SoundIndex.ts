@@ -16,7 +16,7 @@ export interface SpellingMatch {
 
 export const MAX_TYPED_LENGTH = 30;
 const WORD_LIMITS: SearchLimits = { beamSize: 80, scoreMargin: 90, rarityWeight: 3, resultCount: 24 };
-const PREFIX_LIMITS: SearchLimits = { beamSize: 16, scoreMargin: 50, rarityWeight: 3, resultCount: 16 };
+const PREFIX_LIMITS: SearchLimits = { beamSize: 16, scoreMargin: 40, rarityWeight: 3, resultCount: 16 };
 /** Caps the sound cost, because a slip of the finger says nothing about sound. */
 const SOUND_COST_CAP = { base: 20, perLetterCost: 1 };
 

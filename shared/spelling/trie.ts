@@ -72,10 +72,11 @@ export function searchTrie(trie: Int32Array, aligner: Aligner, limits: SearchLim
 		const nextBeam: SearchPath[] = [];
 		let maxScore = Number.MAX_SAFE_INTEGER;
 		for (const path of beam) {
+			const costBound = aligner.getNextCostBound(path.row);
 			for (let index = path.firstChild, node = 0; !(node & LAST_SIBLING_FLAG); index++) {
 				node = trie[index] as number;
 				const rarityCost = ((node >> RARITY_SHIFT) & RARITY_MASK) * rarityWeight;
-				if (path.row.minCost + rarityCost > maxScore) break;
+				if (costBound + rarityCost > maxScore) break;
 				const symbol = node & SYMBOL_MASK;
 				const row = aligner.extendRow(path.row, symbol);
 				const score = row.minCost + rarityCost;
