@@ -30,12 +30,16 @@ test("predictor", async ({ app, page }) => {
 	await expect(app.getButton("knowledge")).toBeVisible();
 	await captureScreen(page, "predictor-sounds-like");
 
-	await dragByTouch(app.getButton("Move predictor"), 0, -150);
+	await dragByTouch(app.getButton("Move predictor"), 0, -250);
+	await captureScreen(page, "predictor-moved");
+
 	await app.tapButtons("Move predictor");
 	await captureScreen(page, "predictor-move-buttons");
 
 	await editor.typeText(" and env");
 	const { width, height } = page.viewportSize();
+	const session = await page.context().newCDPSession(page);
+	await session.send("Emulation.setSafeAreaInsetsOverride", { insets: { top: 0, bottom: 0 } });
 	await page.setViewportSize({ width: height, height: width });
 	await captureScreen(page, "predictor-rotated");
 });

@@ -1,7 +1,8 @@
 import type { IndexRange } from "./binarySearch";
+import { CostIndex } from "./CostIndex";
 import { type Lexicon, NO_WORD } from "./Lexicon";
 import { type NgramRow, NgramTable } from "./NgramTable";
-import { decodeProbability, selectLowestCosts } from "./quantisation";
+import { decodeProbability } from "./quantisation";
 import { readSections } from "./sectionFile";
 import { TOKEN_ID_LIMIT, TokenIndex } from "./TokenIndex";
 import { MARKERS, tokeniseTextBeforeWord } from "./tokens";
@@ -30,6 +31,7 @@ export interface NgramContext {
 export class NgramModel {
 	readonly tokenIndex: TokenIndex;
 	private readonly unigramCosts: Uint8Array;
+	private readonly unigramIndex: CostIndex;
 	private readonly markerCosts: Uint8Array;
 	private readonly bigrams: NgramTable;
 	private readonly trigrams: NgramTable;
@@ -38,6 +40,7 @@ export class NgramModel {
 		const sections = readSections(bytes, NGRAM_MODEL_LAYOUT);
 		this.tokenIndex = new TokenIndex(lexicon, sections.tokenWordIds);
 		this.unigramCosts = sections.unigramCosts;
+		this.unigramIndex = new CostIndex(sections.unigramCosts);
 		this.markerCosts = sections.markerCosts;
 		this.bigrams = new NgramTable(sections.bigramTable);
 		this.trigrams = new NgramTable(sections.trigramTable);
@@ -87,10 +90,11 @@ export class NgramModel {
 			...this.trigrams.findLikelyTokens(context.trigramRow, tokenRange, limit, isTokenAllowed),
 			...this.bigrams.findLikelyTokens(context.bigramRow, tokenRange, limit, isTokenAllowed),
 		];
-		return [
-			...tokenIds.map((tokenId) => tokenIndex.getWordId(tokenId)),
-			...selectLowestCosts(this.unigramCosts, wordRange, limit, isAllowed),
-		];
+		const wordIds = tokenIds.map((tokenId) => tokenIndex.getWordId(tokenId));
+		// Without a prefix, the unigrams are the slowest to search and add nothing to a well-attested context.
+		if (wordRange.end - wordRange.start === this.unigramCosts.length && wordIds.length >= limit)
+			return wordIds;
+		return wordIds.concat(this.unigramIndex.selectLowest(wordRange, limit, isAllowed));
 	}
 
 	private interpolateOrders(context: NgramContext, tokenId: number, unigramProbability: number): number {

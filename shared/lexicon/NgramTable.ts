@@ -1,5 +1,6 @@
 import { findLowerBound, type IndexRange } from "./binarySearch";
-import { decodeProbability, selectLowestCosts } from "./quantisation";
+import { CostIndex } from "./CostIndex";
+import { decodeProbability } from "./quantisation";
 import { readSections, type Sections } from "./sectionFile";
 
 /** A sparse matrix in compressed row form: one row per context, one entry per token seen after it. */
@@ -21,9 +22,11 @@ const EMPTY_ROW: NgramRow = { start: 0, end: 0, backoffWeight: 1 };
 /** The bigrams or the trigrams of the language model. */
 export class NgramTable {
 	private readonly sections: Sections<typeof NGRAM_TABLE_LAYOUT>;
+	private readonly costIndex: CostIndex;
 
 	constructor(bytes: Uint8Array) {
 		this.sections = readSections(bytes, NGRAM_TABLE_LAYOUT);
+		this.costIndex = new CostIndex(this.sections.costs);
 	}
 
 	findRow(contextKey: number): NgramRow {
@@ -51,12 +54,12 @@ export class NgramTable {
 		limit: number,
 		isAllowed: (tokenId: number) => boolean,
 	): number[] {
-		const { tokenIds, costs } = this.sections;
+		const { tokenIds } = this.sections;
 		const start = findLowerBound(tokenIds, tokenRange.start, row.start, row.end);
 		const end = findLowerBound(tokenIds, tokenRange.end, start, row.end);
 		const getTokenId = (index: number): number => tokenIds[index] ?? 0;
-		return selectLowestCosts(costs, { start, end }, limit, (index) => isAllowed(getTokenId(index))).map(
-			getTokenId,
-		);
+		return this.costIndex
+			.selectLowest({ start, end }, limit, (index) => isAllowed(getTokenId(index)))
+			.map(getTokenId);
 	}
 }

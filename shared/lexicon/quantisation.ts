@@ -1,5 +1,3 @@
-import { findLowerBound, type IndexRange } from "./binarySearch";
-
 const STEPS_PER_NAT = 12;
 const MAX_COST = 255;
 
@@ -14,25 +12,4 @@ export function encodeProbability(probability: number): number {
 
 export function decodeProbability(cost = MAX_COST): number {
 	return PROBABILITIES_BY_COST[cost] ?? 0;
-}
-
-/** Returns up to `limit` allowed indexes in `range`, lowest cost first. */
-export function selectLowestCosts(
-	costs: Uint8Array,
-	{ start, end }: IndexRange,
-	limit: number,
-	isAllowed: (index: number) => boolean,
-): number[] {
-	const indexes: number[] = [];
-	const selectedCosts: number[] = [];
-	let costLimit = MAX_COST + 1;
-	for (let index = start; index < end; index++) {
-		const cost = costs[index] ?? MAX_COST;
-		if (cost >= costLimit || !isAllowed(index)) continue;
-		const rank = findLowerBound(selectedCosts, cost + 1);
-		indexes.splice(rank, 0, index);
-		selectedCosts.splice(rank, 0, cost);
-		costLimit = selectedCosts[limit - 1] ?? costLimit;
-	}
-	return indexes.slice(0, limit);
 }

@@ -11,6 +11,7 @@ import { useStyles } from "./FrameButtons.styles";
 
 /** The height of a row of words with its gap. */
 const STEP = 50;
+const TWO_ROW_MIN_HEIGHT = 124;
 
 const ADJUSTMENTS = {
 	move: {
@@ -59,7 +60,7 @@ export function FrameButtons({
 						aria-label={t(`frame.${name}`)}
 						disabled={shallow(frame, nextFrame)}
 						onPress={() => saveFrame(nextFrame)}
-						style={styles.button}
+						style={[styles.button, frame.h >= TWO_ROW_MIN_HEIGHT && styles.halfWidth]}
 					>
 						<Icon name={icon} size={20} />
 						<AppText variant="toolbar">{t(`frame.${name}`)}</AppText>

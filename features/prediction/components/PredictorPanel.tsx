@@ -4,13 +4,7 @@ import type { Rectangle } from "@/shared/editor/messages";
 import { useSettings } from "@/shared/settings/useSettings";
 import { getWordTileHeight } from "@/ui/molecules/wordLayout";
 import { usePanelFrame } from "../hooks/usePanelFrame";
-import {
-	AREA_MARGIN,
-	getPanelLayout,
-	HEADER_HEIGHT,
-	PANEL_PADDING,
-	type PanelArea,
-} from "../model/panelFrame";
+import { AREA_MARGIN, getPanelLayout, getViewport, type PanelArea } from "../model/panelFrame";
 import { FloatingFrame } from "./FloatingFrame";
 import { styles } from "./PredictorPanel.styles";
 import { Suggestions } from "./Suggestions";
@@ -33,15 +27,11 @@ function PositionedPanel({
 	useEffect(() => onFrameChange(frame), [onFrameChange, frame]);
 	useEffect(() => () => onFrameChange(null), [onFrameChange]);
 
-	const hasSeveralRows = frame.h >= HEADER_HEIGHT + 2 * area.tileHeight;
 	return (
 		<>
 			{getPanelLayout(area) === "beside" && <View style={{ width: frame.w + 2 * AREA_MARGIN }} />}
 			<FloatingFrame panelFrame={panelFrame} target={suggestionsProps.target}>
-				<Suggestions
-					{...suggestionsProps}
-					gridWidth={hasSeveralRows ? frame.w - 2 * PANEL_PADDING : undefined}
-				/>
+				<Suggestions {...suggestionsProps} viewport={getViewport(frame, area)} />
 			</FloatingFrame>
 		</>
 	);

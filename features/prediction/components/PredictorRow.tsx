@@ -10,11 +10,12 @@ import type { SuggestionSource } from "./SuggestionTiles";
 /** The predictor as one scrolling row, to dock above the keyboard. */
 export function PredictorRow(source: SuggestionSource): ReactElement | null {
 	const { t } = useTranslation("prediction");
-	const height = getWordTileHeight(useWindowDimensions().fontScale);
+	const { width, fontScale } = useWindowDimensions();
+	const height = getWordTileHeight(fontScale);
 	if (!useAllowedTools().prediction) return null;
 	return (
 		<View role="region" aria-label={t("panel")} style={{ height, margin: PANEL_PADDING }}>
-			<Suggestions {...source} isTargetReady />
+			<Suggestions {...source} isTargetReady viewport={{ width: width - 2 * PANEL_PADDING, height }} />
 		</View>
 	);
 }

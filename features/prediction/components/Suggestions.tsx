@@ -4,12 +4,13 @@ import { ActivityIndicator } from "react-native";
 import { useLanguageData } from "@/shared/lexicon/useLanguageData";
 import { IconButton } from "@/ui/atoms/IconButton";
 import { useColours } from "@/ui/theme/theme";
+import type { Viewport } from "../model/tileLayout";
 import { PanelMessage } from "./PanelMessage";
 import { type SuggestionSource, SuggestionTiles } from "./SuggestionTiles";
 
 interface SuggestionsProps extends SuggestionSource {
 	isTargetReady: boolean;
-	gridWidth?: number;
+	viewport: Viewport;
 }
 
 /** The suggested words, or the state of the language data until it is ready. */

@@ -12,7 +12,7 @@ export function useSuggestions(
 	languageData: LanguageData,
 	target: TextTarget,
 	barEntries: readonly string[] | undefined,
-): Suggestion[] {
+): { suggestions: Suggestion[]; predictor: Predictor } {
 	const readingLevel = useSettings((settings) => settings.readingLevel);
 	const variant = useSettings(getSpellingVariant);
 	const userWords = useUserWords();
@@ -24,7 +24,7 @@ export function useSuggestions(
 		() => listCustomWords(languageData.lexicon, barEntries ?? [], userWords),
 		[languageData, barEntries, userWords],
 	);
-	return useMemo(
+	const suggestions = useMemo(
 		() =>
 			predictor.predictWords(textBefore, {
 				readingLevel,
@@ -34,4 +34,5 @@ export function useSuggestions(
 			}),
 		[predictor, target, textBefore, readingLevel, variant, customWords],
 	);
+	return { suggestions, predictor };
 }

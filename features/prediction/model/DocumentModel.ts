@@ -7,7 +7,7 @@ const RECENCY_DISTANCE = 150;
 const WORD_SMOOTHING = 40;
 const PHRASE_SMOOTHING = 2;
 const TOPIC_SMOOTHING = 2;
-const TOPIC_TERM_COUNT = 60;
+const TOPIC_TERM_COUNT = 40;
 const TOPIC_DECAY = 0.96;
 /** Words above this frequency say less about the topic. */
 const TOPICAL_FREQUENCY = 4e-5;
@@ -38,8 +38,9 @@ function getTopicVector(terms: (Term | null)[]): Float32Array {
 		if (!term?.topicVector) continue;
 		const weight = TOPIC_DECAY ** termCount++ * Math.min(1, Math.sqrt(TOPICAL_FREQUENCY / term.frequency));
 		totalWeight += weight;
-		for (let dimension = 0; dimension < TOPIC_DIMENSION_COUNT; dimension++) {
-			sum[dimension] = (sum[dimension] ?? 0) + weight * (term.topicVector[dimension] ?? 0);
+		const { topicVector } = term;
+		for (let dimension = sum.length - 1; dimension >= 0; dimension--) {
+			sum[dimension] = (sum[dimension] ?? 0) + weight * (topicVector[dimension] ?? 0);
 		}
 	}
 	return sum.map((value) => value / totalWeight);
@@ -57,18 +58,32 @@ export class DocumentModel {
 	constructor(terms: (Term | null)[]) {
 		const lastTerm = terms.at(-1);
 		const secondLastTerm = terms.at(-2);
-		terms.forEach((term, index) => {
-			if (!term) return;
+		// Reading backwards leaves each table's keys in order of recency.
+		for (let index = terms.length - 1; index >= 0; index--) {
+			const term = terms[index];
+			if (!term) continue;
 			const recency = RECENCY_DISTANCE / (RECENCY_DISTANCE + terms.length - index);
 			this.words.addCount(term, recency);
-			if (!lastTerm || terms[index - 1] !== lastTerm) return;
+			if (!lastTerm || terms[index - 1] !== lastTerm) continue;
 			this.bigrams.addCount(term, recency);
 			if (terms[index - 2] === secondLastTerm) this.trigrams.addCount(term, recency);
-		});
+		}
 		for (const term of this.words.counts.keys()) {
 			this.stemRatios.set(term.stem, this.getStemRatio(term) + this.words.getRate(term) / term.frequency);
 		}
 		this.topicVector = getTopicVector(terms);
+	}
+
+	/** Returns the latest `limit` terms that start with `prefix`, and as many that have followed the last word. */
+	findRecentTerms(prefix: string, limit: number): Term[] {
+		return [this.words, this.bigrams].flatMap(({ counts }) => {
+			const terms: Term[] = [];
+			for (const term of counts.keys()) {
+				if (terms.length === limit) break;
+				if (term.word.startsWith(prefix)) terms.push(term);
+			}
+			return terms;
+		});
 	}
 
 	/** Returns how many times more often the text uses the forms of `term` than general text does. */

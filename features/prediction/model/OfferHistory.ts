@@ -8,8 +8,12 @@ export interface Candidate {
 	score: number;
 }
 
-function sortByScore<Item extends Candidate>(candidates: Item[]): Item[] {
-	return candidates.sort((first, second) => second.score - first.score);
+function selectBest<Item>(items: Item[], getScore: (item: Item) => number): Item[] {
+	return items
+		.map((item) => ({ item, score: getScore(item) }))
+		.sort((first, second) => second.score - first.score)
+		.slice(0, SUGGESTION_COUNT)
+		.map(({ item }) => item);
 }
 
 /** Chooses the suggestions for each prefix of one word, given what its shorter prefixes were offered. */
@@ -17,8 +21,8 @@ export class OfferHistory {
 	private offers: { prefix: string; words: string[] }[] = [];
 
 	/**
-	 * An exact match that was offered one keystroke ago, or is already typed in full, only fills a free slot.
-	 * A sound-alike takes a slot from an exact match only by scoring higher.
+	 * A word that was offered one keystroke ago, or is already typed in full, stays only when too few other words
+	 * start with `prefix`. A sound-alike takes a slot from an exact match only by scoring higher.
 	 */
 	selectCandidates<Item extends Candidate>(
 		prefix: string,
@@ -28,21 +32,32 @@ export class OfferHistory {
 		const earlierOffers = this.offers.filter(
 			(offer) => offer.prefix !== prefix && prefix.startsWith(offer.prefix),
 		);
-		const passedOverWords = new Set([prefix, ...earlierOffers.flatMap(({ words }) => words)]);
+		const passedOverWords = new Set(earlierOffers.flatMap(({ words }) => words));
 		const withheldWords = new Set([prefix, ...(earlierOffers.at(-1)?.words ?? [])]);
 
-		const rankedMatches = sortByScore(
-			exactMatches.map((match) =>
-				passedOverWords.has(match.word) ? { ...match, score: match.score * PASSED_OVER_FACTOR } : match,
-			),
+		const freshMatches = selectBest(
+			exactMatches.filter(({ word }) => !withheldWords.has(word)),
+			({ word, score }) => (passedOverWords.has(word) ? score * PASSED_OVER_FACTOR : score),
 		);
-		const bestMatches = [
-			...rankedMatches.filter(({ word }) => !withheldWords.has(word)),
-			...sortByScore(exactMatches.filter(({ word }) => withheldWords.has(word))),
-		].slice(0, SUGGESTION_COUNT);
-		const selection = sortByScore([...bestMatches, ...soundAlikes]).slice(0, SUGGESTION_COUNT);
+		const withheldMatches = selectBest(
+			exactMatches.filter(({ word }) => withheldWords.has(word)),
+			({ score }) => score,
+		).slice(0, SUGGESTION_COUNT - freshMatches.length);
+		const hasFreeSlot = freshMatches.length < SUGGESTION_COUNT;
+		const selection = selectBest(
+			[
+				...freshMatches,
+				...withheldMatches,
+				...soundAlikes.filter(({ word }) => hasFreeSlot || !passedOverWords.has(word)),
+			],
+			({ score }) => score,
+		);
 
 		this.offers = [...earlierOffers, { prefix, words: selection.map(({ word }) => word) }];
 		return selection;
+	}
+
+	truncateLastOffer(wordCount: number): void {
+		this.offers.at(-1)?.words.splice(wordCount);
 	}
 }

@@ -74,6 +74,13 @@ describe("words passed over", () => {
 		expect(typeWord("It is ", "beau", { readingLevel: 1 }).at(-1)).toContain("beautiful");
 	});
 
+	it("do not include words that were out of view", () => {
+		const predictor = new Predictor(languageData);
+		const hiddenWords = predictTexts("I think t", {}, predictor).slice(1);
+		predictor.setVisibleCount(1);
+		expect(predictTexts("I think th", {}, predictor)).toContain(hiddenWords[0]);
+	});
+
 	it("return after a letter is deleted", () => {
 		const predictor = new Predictor(languageData);
 		const expectedWords = predictTexts("I think t", {}, predictor);

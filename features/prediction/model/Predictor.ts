@@ -6,14 +6,15 @@ import { getAdaptationText } from "./adaptationText";
 import { type CustomWord, hasRequiredContext } from "./customWords";
 import { type Candidate, OfferHistory } from "./OfferHistory";
 import { type Term, TermIndex } from "./TermIndex";
-import { WordScorer } from "./WordScorer";
+import { scoreSoundAlike, WordScorer } from "./WordScorer";
 
-const CANDIDATES_PER_NGRAM_ORDER = 30;
+/** How many words each n-gram order and each table of the document proposes for scoring. */
+const CANDIDATE_LIMIT = 26;
+/** Lower, because the first query for a word also reads the document. */
+const EMPTY_PREFIX_CANDIDATE_LIMIT = 16;
 const MIN_SOUND_ALIKE_PREFIX_LENGTH = 3;
-/** Scales the likelihood of a misspelled prefix against that of a correct one. */
-const SOUND_ALIKE_WEIGHT = 1;
 /** The number of characters before a word that identify its position. */
-const POSITION_KEY_LENGTH = 100;
+const POSITION_KEY_LENGTH = 48;
 
 export interface PredictionOptions {
 	readingLevel: ReadingLevel;
@@ -79,6 +80,11 @@ export class Predictor {
 			}));
 	}
 
+	/** Reports how many of the last suggestions were in view. The others have not been passed over. */
+	setVisibleCount(visibleCount: number): void {
+		this.position?.history.truncateLastOffer(visibleCount);
+	}
+
 	private getPosition(textBeforeWord: string, documentText: string): WordPosition {
 		const key = textBeforeWord.slice(-POSITION_KEY_LENGTH);
 		if (this.position?.key !== key) {
@@ -100,17 +106,13 @@ export class Predictor {
 	private findExactTerms(prefix: string, scorer: WordScorer, options: PredictionOptions): Set<Term> {
 		const { lexicon, ngramModel } = this.languageData;
 		const isAllowed = (wordId: number): boolean => this.isAllowed(wordId, options);
+		const limit = prefix === "" ? EMPTY_PREFIX_CANDIDATE_LIMIT : CANDIDATE_LIMIT;
 		const likelyTerms = ngramModel
-			.findLikelyWords(
-				scorer.ngramContext,
-				lexicon.findPrefixRange(prefix),
-				CANDIDATES_PER_NGRAM_ORDER,
-				isAllowed,
-			)
+			.findLikelyWords(scorer.ngramContext, lexicon.findPrefixRange(prefix), limit, isAllowed)
 			.map((wordId) => this.termIndex.getTerm(wordId));
-		const documentTerms = [...scorer.documentModel.words.counts.keys()].filter(
-			({ word, wordId }) => word.startsWith(prefix) && isAllowed(wordId),
-		);
+		const documentTerms = scorer.documentModel
+			.findRecentTerms(prefix, limit)
+			.filter(({ wordId }) => isAllowed(wordId));
 		return new Set([...likelyTerms, ...documentTerms]);
 	}
 
@@ -136,7 +138,7 @@ export class Predictor {
 				);
 				if (!customWord && !this.isAllowed(wordId, options)) return [];
 				const wordScore = scorer.scoreTerm(term, typedPrefix) + (customWord?.boost ?? 0);
-				return { word: term.word, term, score: wordScore * SOUND_ALIKE_WEIGHT * Math.exp(-cost) };
+				return { word: term.word, term, score: scoreSoundAlike(term, wordScore, cost) };
 			});
 	}
 

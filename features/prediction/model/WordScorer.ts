@@ -6,6 +6,8 @@ import { DocumentModel } from "./DocumentModel";
 import type { Term } from "./TermIndex";
 
 const TOPIC_WEIGHT = 0.9;
+/** Stops a text with one narrow topic from outweighing grammar. */
+const MAX_TOPIC_AFFINITY = 4;
 const STEM_WEIGHT = 0.6;
 const DOCUMENT_WEIGHTS = { word: 0.1, bigram: 0.2, trigram: 0.6 };
 const POSSESSIVE_RATE = 0.05;
@@ -13,6 +15,16 @@ const IMMEDIATE_REPEAT_FACTOR = 0.3;
 /** How often a writer gives a capital to a word that takes none, and leaves out a name's capital. */
 const STRAY_CAPITAL_RATE = 0.01;
 const MISSING_CAPITAL_RATE = 0.1;
+const SOUND_ALIKE_WEIGHTS = { overall: 0.002, frequency: 0.3 };
+
+/**
+ * Puts a word that only sounds like the prefix on the scale of the exact matches. The square root stops common
+ * words, which are rarely the misspelled ones, from outweighing a closer sound. `cost` is in nats.
+ */
+export function scoreSoundAlike(term: Term, wordScore: number, cost: number): number {
+	const smoothedScore = wordScore + SOUND_ALIKE_WEIGHTS.frequency * term.frequency;
+	return SOUND_ALIKE_WEIGHTS.overall * Math.sqrt(smoothedScore) * Math.exp(-cost);
+}
 
 /** Scores terms as the word at one position in the text. Scores are on the scale of probabilities. */
 export class WordScorer {
@@ -41,7 +53,7 @@ export class WordScorer {
 		const generalScore =
 			ngramProbability *
 			(term.isPossessive ? POSSESSIVE_RATE : 1) *
-			Math.exp(TOPIC_WEIGHT * documentModel.getTopicAffinity(term)) *
+			Math.exp(TOPIC_WEIGHT * Math.min(documentModel.getTopicAffinity(term), MAX_TOPIC_AFFINITY)) *
 			(1 + STEM_WEIGHT * Math.sqrt(documentModel.getStemRatio(term)));
 		// Favours the document's words where they are grammatical.
 		const contextFit = Math.sqrt(ngramProbability / term.frequency);

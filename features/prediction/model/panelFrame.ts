@@ -1,5 +1,7 @@
 import type { Rectangle } from "@/shared/editor/messages";
 import { WORD_GRID_GAP } from "@/ui/molecules/wordLayout";
+import { MIN_TARGET_SIZE } from "@/ui/tokens/layout";
+import type { Viewport } from "./tileLayout";
 
 export const PANEL_PADDING = 6;
 export const HEADER_HEIGHT = 24;
@@ -73,7 +75,7 @@ export function clampFrame(frame: Rectangle, area: PanelArea): Rectangle {
 	const layout = getPanelLayout(area);
 	const maxWidth = layout === "beside" ? area.width / 2 : area.width - 2 * AREA_MARGIN;
 	const w = clampValue(layout === "full" ? frame.w : MAX_WIDTH, MIN_WIDTH, Math.min(MAX_WIDTH, maxWidth));
-	const x = clampValue(frame.x, AREA_MARGIN, area.width - AREA_MARGIN - w);
+	const x = clampValue(layout === "beside" ? area.width : frame.x, AREA_MARGIN, area.width - AREA_MARGIN - w);
 	if (layout === "full") {
 		const h = clampHeight(frame.h, area);
 		return { x, y: clampValue(frame.y, HANDLE_OVERHANG, area.height - AREA_MARGIN - h), w, h };
@@ -83,6 +85,13 @@ export function clampFrame(frame: Rectangle, area: PanelArea): Rectangle {
 	const freeHeight = area.height - h;
 	const margin = clampValue(freeHeight - area.lineHeight, 0, PANEL_PADDING);
 	return { x, y: frame.y < freeHeight / 2 ? margin : freeHeight - margin, w, h };
+}
+
+/** Returns the size that a displayed frame leaves for words, inside its padding and handles. */
+export function getViewport({ w, h }: Rectangle, area: PanelArea): Viewport {
+	return getPanelLayout(area) === "full"
+		? { width: w - 2 * PANEL_PADDING, height: h - HEADER_HEIGHT - PANEL_PADDING }
+		: { width: w - MIN_TARGET_SIZE - PANEL_PADDING, height: area.tileHeight };
 }
 
 export function getDefaultFrame(area: PanelArea): Rectangle {
