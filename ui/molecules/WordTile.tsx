@@ -7,11 +7,12 @@ import { Touchable } from "../atoms/Touchable";
 import { useColours } from "../theme/theme";
 import { ON_TILE_COLOUR } from "../tokens/colours";
 import { styles } from "./WordTile.styles";
-import type { WordFont } from "./wordLayout";
+import { WORD_FONT_SIZE, type WordFont } from "./wordLayout";
 
 interface WordTileProps {
 	word: string;
 	font: WordFont;
+	fontSize?: number;
 	/** The length of the typed prefix. The rest of the word is bold. Undefined shows the word plain. */
 	prefixLength?: number;
 	/** A light fill under dark text. Defaults to the theme's raised surface. */
@@ -26,6 +27,7 @@ interface WordTileProps {
 export function WordTile({
 	word,
 	font,
+	fontSize = WORD_FONT_SIZE,
 	prefixLength = word.length,
 	tileColour,
 	onPress,
@@ -42,7 +44,7 @@ export function WordTile({
 				onPress={() => onPress()}
 				style={[styles.word, !onSpeak && styles.wordWithoutSpeaker]}
 			>
-				<AppText colour={textColour} style={[styles.text, { fontFamily: font.regularFamily }]}>
+				<AppText colour={textColour} style={[styles.text, { fontFamily: font.regularFamily, fontSize }]}>
 					{word.slice(0, prefixLength)}
 					<Text style={{ fontFamily: font.boldFamily }}>{word.slice(prefixLength)}</Text>
 				</AppText>

@@ -11,6 +11,9 @@ export const WORD_FONT_SIZE = 18;
 export const WORD_LINE_HEIGHT = 22;
 export const WORD_GRID_GAP = 6;
 const MIN_TILE_WIDTH = 130;
+const MIN_WORD_FONT_SIZE = 13;
+/** The padding before the word and the speaker icon after it. */
+const TILE_INSET_WIDTH = SPACING.md + MIN_TARGET_SIZE;
 
 interface WordGridConstraints {
 	gridWidth: number;
@@ -23,9 +26,14 @@ interface WordGridConstraints {
 /** Returns the least width at which a WordTile does not break inside a word of `entry`. */
 export function estimateWordTileWidth(entry: string, font: WordFont, fontScale: number): number {
 	const longestWordLength = Math.max(...entry.split(" ").map((word) => word.length));
-	return (
-		longestWordLength * font.characterWidthEm * WORD_FONT_SIZE * fontScale + SPACING.md + MIN_TARGET_SIZE
-	);
+	return longestWordLength * font.characterWidthEm * WORD_FONT_SIZE * fontScale + TILE_INSET_WIDTH;
+}
+
+/** Returns WORD_FONT_SIZE, or a smaller readable size if a word of `entry` would break in `tileWidth`. */
+export function fitWordFontSize(entry: string, font: WordFont, fontScale: number, tileWidth: number): number {
+	const textWidth = estimateWordTileWidth(entry, font, fontScale) - TILE_INSET_WIDTH;
+	const fittingSize = (WORD_FONT_SIZE * (tileWidth - TILE_INSET_WIDTH)) / textWidth;
+	return Math.min(WORD_FONT_SIZE, Math.max(MIN_WORD_FONT_SIZE / fontScale, fittingSize));
 }
 
 /** Returns the height of a WordTile with one line of text. */

@@ -8,7 +8,7 @@ import { useSpeech } from "@/shared/speech/SpeechProvider";
 import type { TextTarget } from "@/shared/text/TextTarget";
 import { useAllowedTools } from "@/shared/tools/AllowedToolsContext";
 import { WordTile } from "@/ui/molecules/WordTile";
-import { estimateWordTileWidth, getWordTileHeight } from "@/ui/molecules/wordLayout";
+import { estimateWordTileWidth, fitWordFontSize, getWordTileHeight } from "@/ui/molecules/wordLayout";
 import { useSuggestions } from "../hooks/useSuggestions";
 import { layOutTiles, type Viewport } from "../model/tileLayout";
 import { PanelMessage } from "./PanelMessage";
@@ -80,6 +80,7 @@ export function SuggestionTiles({
 							key={rank}
 							word={text}
 							font={font}
+							fontSize={fitWordFontSize(text, font, fontScale, viewport.width)}
 							prefixLength={matchedLength ?? undefined}
 							onPress={() => target.insertText(text, "prediction")}
 							onSpeak={canSpeak ? () => previewWord(text) : undefined}

@@ -15,7 +15,7 @@ const IMMEDIATE_REPEAT_FACTOR = 0.3;
 /** How often a writer gives a capital to a word that takes none, and leaves out a name's capital. */
 const STRAY_CAPITAL_RATE = 0.01;
 const MISSING_CAPITAL_RATE = 0.1;
-const SOUND_ALIKE_WEIGHTS = { overall: 0.002, frequency: 0.3 };
+const SOUND_ALIKE_WEIGHTS = { overall: 0.001, frequency: 0.3 };
 
 /**
  * Puts a word that only sounds like the prefix on the scale of the exact matches. The square root stops common
