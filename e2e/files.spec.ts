@@ -161,6 +161,14 @@ test.describe("beside a document", () => {
 		await expect(question).toBeInViewport({ ratio: 0.9 });
 	});
 
+	test("dragging the divider resizes the worksheet", async ({ app }) => {
+		const divider = app.getButton("Change the worksheet's size");
+		await expect(app.getButton("Play")).toBeEnabled();
+		const { y: initialY } = await divider.boundingBox();
+		await dragByTouch(divider, 0, 100);
+		await expect.poll(async () => (await divider.boundingBox()).y).toBeGreaterThan(initialY + 60);
+	});
+
 	test("a change of layout restarts neither page", async ({ app, page }) => {
 		const reader = new ReaderDriver(app);
 		await expect(reader.getAnswer("1 (a)")).toBeVisible();

@@ -9,7 +9,7 @@ import { File } from "expo-file-system";
 import { Platform } from "react-native";
 import type { ActiveRecording, AudioRecorder, RecordedAudio } from "../AudioRecorder";
 import { setPlaybackAudioMode, setRecordingAudioMode } from "./audioMode";
-import { setMicrophoneWakeLock } from "./microphoneWakeLock";
+import { setWakeLock } from "./wakeLock";
 
 // Mono AAC: 1.4 MB for three minutes.
 const RECORDING_OPTIONS: RecordingOptions = {
@@ -21,7 +21,7 @@ const RECORDING_OPTIONS: RecordingOptions = {
 
 async function releaseRecorder(recorder: NativeRecorder): Promise<void> {
 	recorder.release();
-	setMicrophoneWakeLock(false);
+	setWakeLock("microphone", false);
 	await setPlaybackAudioMode().catch((error: unknown) => console.warn("setPlaybackAudioMode failed", error));
 }
 
@@ -49,7 +49,7 @@ async function startRecording(): Promise<ActiveRecording> {
 		await setRecordingAudioMode();
 		await recorder.prepareToRecordAsync(RECORDING_OPTIONS);
 		recorder.record();
-		setMicrophoneWakeLock(true);
+		setWakeLock("microphone", true);
 	} catch (error) {
 		await releaseRecorder(recorder);
 		throw error;

@@ -2,8 +2,8 @@ import { getLocales } from "expo-localization";
 import { ExpoSpeechRecognitionModule as Recognition } from "expo-speech-recognition";
 import { Platform } from "react-native";
 import type { RecognitionOutcome, RecognitionRequest, SpeechRecognizer } from "../SpeechRecognizer";
-import { setMicrophoneWakeLock } from "./microphoneWakeLock";
 import { mapRecognitionError, selectOnDeviceLanguage } from "./recognitionRules";
+import { setWakeLock } from "./wakeLock";
 
 const IS_IOS = Platform.OS === "ios";
 const MIN_CONTINUOUS_ANDROID_API_LEVEL = 33;
@@ -42,11 +42,11 @@ function startRecognition({ language, mode, onResult, onEnd }: RecognitionReques
 		Recognition.addListener("end", () => {
 			for (const subscription of subscriptions) subscription.remove();
 			if (IS_IOS) restorePlaybackCategory();
-			setMicrophoneWakeLock(false);
+			setWakeLock("microphone", false);
 			onEnd(outcome);
 		}),
 	];
-	setMicrophoneWakeLock(true);
+	setWakeLock("microphone", true);
 	Recognition.start({
 		lang: language,
 		interimResults: true,

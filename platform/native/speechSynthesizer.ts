@@ -1,8 +1,15 @@
 import * as Speech from "expo-speech";
+import debounce from "lodash.debounce";
 import { Platform } from "react-native";
 import type { SpeechRequest, SpeechSynthesizer, SpeechVoice } from "../SpeechSynthesizer";
 import { setPlaybackAudioMode } from "./audioMode";
 import { mapSpeechRate } from "./speechRate";
+import { setWakeLock } from "./wakeLock";
+
+// The lock outlasts each utterance, so the screen stays on between sentences and needs no end callback.
+const WAKE_LOCK_DURATION_MS = 30_000;
+
+const scheduleWakeLockRelease = debounce(() => setWakeLock("speech", false), WAKE_LOCK_DURATION_MS);
 
 async function getVoices(): Promise<SpeechVoice[]> {
 	const voices = await Speech.getAvailableVoicesAsync();
@@ -16,6 +23,8 @@ async function getVoices(): Promise<SpeechVoice[]> {
 }
 
 function speakRequest(request: SpeechRequest): void {
+	setWakeLock("speech", true);
+	scheduleWakeLockRelease();
 	Speech.speak(request.text, {
 		language: "en",
 		voice: request.voiceId,

@@ -39,6 +39,12 @@ test.each([
 		[createField("text", 0, 90), createField("text", 0, 30)],
 		["Name a rock.", "Name a gas."],
 	],
+	[
+		"the nearest paragraph when none is numbered",
+		[createRun("Read the passage.", 0, 20), createRun("Explain why rock melts.", 0, 50)],
+		[createField("text", 0, 60)],
+		["Explain why rock melts."],
+	],
 	["the tooltip on a page without text", [], [createField("text", 0, 30, "Surname")], ["Surname"]],
 ])("a field's question is %s", (_name, runs, fields, expectedQuestions) => {
 	expect(locateFields(createPage(runs, fields), []).map(({ question }) => question)).toEqual(

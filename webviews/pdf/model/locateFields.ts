@@ -11,7 +11,8 @@ export interface LocatedField extends AnswerField {
 
 const QUESTION_START_PATTERN = new RegExp(`^(question\\b|\\d{1,2} |${LIST_MARKER} )`, "i");
 const BULLET_PATTERN = /^[^\p{L}\p{N}(]/u;
-const MAX_QUESTION_LENGTH = 700;
+const MIN_QUESTION_LENGTH = 20;
+const MAX_QUESTION_LENGTH = 1500;
 // In points.
 const MAX_LABEL_GAP = 30;
 const ROW_TOLERANCE = 4;
@@ -40,15 +41,17 @@ function findParagraphAbove(paragraphs: Paragraph[], area: Bounds): Paragraph | 
 	return candidates.findLast(({ bounds }) => bounds.bottom > lowestEdge - ROW_TOLERANCE);
 }
 
-/** Joins the last paragraphs, back to the one that starts with a question number. */
+/** Joins the last paragraphs, back to a question number. Without a number nearby, it takes just enough to be a question. */
 function joinQuestion(paragraphs: Paragraph[]): string {
-	const lines: string[] = [];
+	let question = "";
+	let shortestQuestion = "";
 	for (const { text } of [...paragraphs].reverse()) {
-		if (lines.length > 0 && lines.join("").length + text.length > MAX_QUESTION_LENGTH) break;
-		lines.unshift(text);
-		if (QUESTION_START_PATTERN.test(text) && !BULLET_PATTERN.test(text)) break;
+		question = `${text}\n${question}`.trimEnd();
+		if (shortestQuestion.length < MIN_QUESTION_LENGTH) shortestQuestion = question;
+		if (question.length > MAX_QUESTION_LENGTH) break;
+		if (QUESTION_START_PATTERN.test(text) && !BULLET_PATTERN.test(text)) return question;
 	}
-	return lines.join("\n");
+	return shortestQuestion;
 }
 
 /** Returns a page's form fields and answer boxes in reading order, each with its question. */
