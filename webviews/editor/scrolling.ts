@@ -31,6 +31,7 @@ export function scrollToPosition(view: EditorView, position: number): void {
 function observeVisibleBand(view: EditorView): PluginView {
 	const scroller = getScroller(view);
 	let previousBand: Band = { top: 0, bottom: Number.POSITIVE_INFINITY };
+	let previousWidth = 0;
 
 	function scrollToCaret(): void {
 		scrollToPosition(view, view.state.selection.head);
@@ -41,9 +42,11 @@ function observeVisibleBand(view: EditorView): PluginView {
 		const band = getVisibleBand(view);
 		scroller.style.setProperty("--inset-top", `${band.top}px`);
 		scroller.style.setProperty("--inset-bottom", `${scroller.clientHeight - band.bottom}px`);
-		// A band that only grows hides nothing, so the writer's scroll position is kept.
-		if (band.top > previousBand.top || band.bottom < previousBand.bottom) scrollToCaret();
+		// A band that only grows taller hides nothing, so the writer's scroll position is kept.
+		const hasShrunk = band.top > previousBand.top || band.bottom < previousBand.bottom;
+		if (hasShrunk || scroller.clientWidth !== previousWidth) scrollToCaret();
 		previousBand = band;
+		previousWidth = scroller.clientWidth;
 	}
 
 	const resizeObserver = new ResizeObserver(updateInsets);
