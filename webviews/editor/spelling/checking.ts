@@ -1,6 +1,7 @@
 import type { Node } from "@tiptap/pm/model";
 import { type EditorState, Plugin, type PluginView } from "@tiptap/pm/state";
 import { Decoration, type EditorView } from "@tiptap/pm/view";
+import debounce from "lodash.debounce";
 import type { LocatedIssue } from "@/shared/spelling/spellingMessages";
 import { bridge } from "../bridge";
 import { listTextBlocks, type PositionRange } from "../documentText";
@@ -29,17 +30,27 @@ const NEIGHBOUR_LENGTH = 40;
 const CONTEXT_LENGTH = 150;
 /** The pause before each request leaves the app's thread free for keystrokes. */
 const REQUEST_DELAY_MS = 10;
+/** Text far from the caret waits for this long a pause in typing. */
+const TYPING_PAUSE_MS = 1000;
 
 // Shared by successive editors, so that a late reply for one is not applied to the next.
 let lastRequestId = 0;
 
+/** Returns the parts of `ranges` within CHUNK_LENGTH of `position`. */
+function clipRanges(ranges: PositionRange[], position: number): PositionRange[] {
+	const from = position - CHUNK_LENGTH;
+	const to = position + CHUNK_LENGTH;
+	return ranges
+		.filter((range) => range.to > from && range.from < to)
+		.map((range) => ({ from: Math.max(range.from, from), to: Math.min(range.to, to) }));
+}
+
 /** Returns the next text to check. No part of it reaches into the word being typed. */
-function findNextChunk(state: EditorState): Chunk | null {
+function findNextChunk(state: EditorState, isTyping: boolean): Chunk | null {
 	const { uncheckedRanges, typingRange } = getIssueState(state);
 	const bounds = getDocumentRange(state.doc);
-	const [range] = typingRange
-		? subtractRange(uncheckedRanges, widenRange(typingRange, 1, bounds))
-		: uncheckedRanges;
+	const dueRanges = isTyping ? clipRanges(uncheckedRanges, state.selection.head) : uncheckedRanges;
+	const [range] = typingRange ? subtractRange(dueRanges, widenRange(typingRange, 1, bounds)) : dueRanges;
 	if (!range) return null;
 	if (typingRange && range.from < typingRange.from) bounds.to = typingRange.from;
 	else if (typingRange) bounds.from = typingRange.to;
@@ -80,10 +91,20 @@ function runChecks(view: EditorView): PluginView {
 	let request: { id: number; chunk: Chunk } | null = null;
 	let requestTimer: ReturnType<typeof setTimeout> | undefined;
 	let isCountRequested = false;
+	let isTyping = false;
+	const endTypingAfterPause = debounce(() => {
+		isTyping = false;
+		scheduleRequest();
+	}, TYPING_PAUSE_MS);
+
+	function scheduleRequest(): void {
+		if (!request && getIssueState(view.state).isEnabled)
+			requestTimer ??= setTimeout(sendNextRequest, REQUEST_DELAY_MS);
+	}
 
 	function sendNextRequest(): void {
 		requestTimer = undefined;
-		const chunk = findNextChunk(view.state);
+		const chunk = findNextChunk(view.state, isTyping && !isCountRequested);
 		if (chunk) {
 			const { checked, sent } = chunk;
 			request = { id: ++lastRequestId, chunk };
@@ -119,13 +140,17 @@ function runChecks(view: EditorView): PluginView {
 
 	return {
 		update: (_view, previousState) => {
-			// An edit makes the reply's offsets stale. The chunk stays unchecked, so it is requested again.
-			if (view.state.doc !== previousState.doc) request = null;
-			if (!request && getIssueState(view.state).isEnabled)
-				requestTimer ??= setTimeout(sendNextRequest, REQUEST_DELAY_MS);
+			if (view.state.doc !== previousState.doc) {
+				// An edit makes the reply's offsets stale. The chunk stays unchecked, so it is requested again.
+				request = null;
+				isTyping = true;
+				endTypingAfterPause();
+			}
+			scheduleRequest();
 		},
 		destroy: () => {
 			clearTimeout(requestTimer);
+			endTypingAfterPause.cancel();
 			unsubscribe();
 		},
 	};
