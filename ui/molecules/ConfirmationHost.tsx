@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { create } from "zustand";
 import { AppText } from "../atoms/AppText";
@@ -36,6 +36,8 @@ export function requestConfirmation(request: ConfirmationRequest): Promise<boole
 export function ConfirmationHost(): ReactElement | null {
 	const { t } = useTranslation("common");
 	const { request, resolve } = useConfirmationState();
+	// An unanswered question must not outlive the screens that asked it, as after a crash or a change of learner.
+	useEffect(() => () => settleConfirmation(false), []);
 	if (!request) return null;
 	return (
 		<Sheet isVisible={resolve !== null} title={request.title} onClose={() => settleConfirmation(false)}>
