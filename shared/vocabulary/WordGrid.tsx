@@ -17,15 +17,23 @@ interface WordGridProps {
 	onSpeakWord?(word: string): void;
 }
 
-const PREFERRED_TILE_WIDTH = 220;
+const WORD_TILE_WIDTH = 220;
+const PHRASE_TILE_WIDTH = 300;
+const LONG_PHRASE_LENGTH = 26;
 const TILE_TINT_RATIO = 0.52;
+
+function getPreferredColumnCount(entries: readonly string[], gridWidth: number): number {
+	const hasLongPhrases = entries.join("").length > entries.length * LONG_PHRASE_LENGTH;
+	if (hasLongPhrases) return Math.round(gridWidth / PHRASE_TILE_WIDTH);
+	return Math.max(2, Math.round(gridWidth / WORD_TILE_WIDTH));
+}
 
 /** A tab's words as tiles, in as many columns as its longest word allows. */
 export function WordGrid({ tab, onPressWord, onSpeakWord }: WordGridProps): ReactElement {
 	const font = useWriterFont();
 	const { width: windowWidth, fontScale } = useWindowDimensions();
 	const [gridWidth, setGridWidth] = useState(windowWidth);
-	const maxColumnCount = Math.max(2, Math.round(gridWidth / PREFERRED_TILE_WIDTH));
+	const maxColumnCount = getPreferredColumnCount(tab.words, gridWidth);
 	const columnCount = getWordColumnCount(tab.words, { gridWidth, maxColumnCount, font, fontScale });
 	const maxWidth = (gridWidth - (columnCount - 1) * WORD_GRID_GAP) / columnCount;
 	const tileColour = colord(tab.colour).mix("#FFFFFF", TILE_TINT_RATIO).toHex();

@@ -1,13 +1,22 @@
-import { useNavigation } from "@react-navigation/native";
-import type { NativeStackNavigationProp } from "@react-navigation/native-stack";
-import type { RootRoutes } from "../navigation/routes";
+import { StackActions, useNavigation } from "@react-navigation/native";
 
-/** Returns a function that leaves this root screen and opens a bar in the document below it, or else in a new document. */
+/** The screens that the bar panel opens, above a document or a PDF answer. */
+const PANEL_DESTINATIONS = ["VocabBarEditor", "BarResources"];
+
+/** Returns a function that leaves this root screen and opens a bar in the writing below it, or else in a new document. */
 export function useWriteWithBar(): (vocabBarId: string) => void {
-	const navigation = useNavigation<NativeStackNavigationProp<RootRoutes>>();
+	const navigation = useNavigation();
 	return (vocabBarId) => {
-		const isDocumentOpen = navigation.getState().routes.some((route) => route.name === "Document");
-		if (isDocumentOpen) navigation.popTo("Document", { vocabBarId }, { merge: true });
-		else navigation.replace("Document", { vocabBarId });
+		const routeNames: string[] = navigation.getState()?.routes.map((route) => route.name) ?? [];
+		const writingRouteName = routeNames.findLast(
+			(name, index) =>
+				name === "Document" ||
+				(name === "Reader" && PANEL_DESTINATIONS.includes(routeNames[index + 1] ?? "")),
+		);
+		navigation.dispatch(
+			writingRouteName
+				? StackActions.popTo(writingRouteName, { vocabBarId }, { merge: true })
+				: StackActions.replace("Document", { vocabBarId }),
+		);
 	};
 }

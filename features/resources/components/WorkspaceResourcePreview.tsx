@@ -18,7 +18,8 @@ export function WorkspaceResourcePreview(resource: LoadedResource & { file: Work
 			openAction={{
 				icon: ITEM_APPEARANCES.workspace.icon,
 				label: t("preview.openWorkspace"),
-				onPress: (workspaceId) => navigation.dispatch(StackActions.replace("Workspace", { workspaceId })),
+				// popTo replaces this screen, or reuses a Workspace screen below it, so no map has two editors.
+				onPress: (workspaceId) => navigation.dispatch(StackActions.popTo("Workspace", { workspaceId })),
 			}}
 		>
 			<FieldHeading

@@ -5,7 +5,7 @@ import { normaliseWord } from "@/shared/text/words";
 import { isEntryTooLong } from "@/shared/vocabulary/barContent";
 import { type PassageWord, splitIntoWordRuns, type WordRun } from "./wordRuns";
 
-export const MAX_PASSAGE_LENGTH = 150_000;
+export const MAX_PASSAGE_LENGTH = 60_000;
 
 const MAX_PHRASE_WORD_COUNT = 3;
 const MIN_WORD_LENGTH = 3;

@@ -74,6 +74,7 @@ export function AddWordFooter({
 					autoCapitalize="none"
 					autoCorrect={false}
 					submitBehavior="submit"
+					blurOnSubmit={false}
 					returnKeyType="next"
 					containerStyle={styles.field}
 				/>

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, useWindowDimensions, View } from "react-native";
+import { ScrollView, View } from "react-native";
 import type { VocabBarWithTabs } from "@/db/repositories/vocabBars";
 import type { VocabTab } from "@/db/schema/vocabBars";
 import { useSpeech } from "@/shared/speech/SpeechProvider";
@@ -13,8 +13,8 @@ import { Button } from "@/ui/atoms/Button";
 import { Icon } from "@/ui/atoms/Icon";
 import { IconButton } from "@/ui/atoms/IconButton";
 import { Touchable } from "@/ui/atoms/Touchable";
-import { SPACING, WIDE_LAYOUT_MIN_WIDTH } from "@/ui/tokens/layout";
-import { useIsWindowShort } from "../../hooks/useIsWindowShort";
+import { SPACING } from "@/ui/tokens/layout";
+import { useWindowShape } from "../../hooks/useWindowShape";
 import { BarPickerSheet } from "./BarPickerSheet";
 import type { BarActions } from "./BarSourceButtons";
 import { styles } from "./OpenBar.styles";
@@ -39,8 +39,9 @@ export function OpenBar({
 	const { t } = useTranslation("vocabulary");
 	const speech = useSpeech();
 	const isSpeechAllowed = useAllowedTools().speech;
-	const hasTabsInHeader = useIsWindowShort();
-	const hasKeysInHeader = useWindowDimensions().width >= WIDE_LAYOUT_MIN_WIDTH || hasTabsInHeader;
+	const windowShape = useWindowShape();
+	const hasTabsInHeader = windowShape === "short";
+	const hasKeysInHeader = windowShape !== "narrow";
 	const [openSheet, setOpenSheet] = useState<"picker" | "print" | null>(null);
 
 	function previewWord(word: string): void {

@@ -7,6 +7,7 @@ import { useKeyboardHeight } from "@/platform/useKeyboardHeight";
 import type { TextTarget } from "@/shared/text/TextTarget";
 import { useAllowedTools } from "@/shared/tools/AllowedToolsContext";
 import type { BarDock } from "../../hooks/useBarDock";
+import { useWindowShape } from "../../hooks/useWindowShape";
 import type { BarActions } from "./BarSourceButtons";
 import { NoBarsState } from "./NoBarsState";
 import { OpenBar } from "./OpenBar";
@@ -18,8 +19,9 @@ export interface VocabBarPanelProps {
 	onWordPreviewed(): void;
 }
 
-const MAX_PANEL_HEIGHT = 356;
-const MAX_WINDOW_SHARE = 0.43;
+// Each height cuts a row of tiles in half, which shows that the grid scrolls.
+const PANEL_HEIGHTS = { short: 134, wide: 288, narrow: 376 } as const;
+const MAX_WINDOW_SHARE = 0.45;
 
 /** The docked vocabulary bar. It takes the keyboard's space, and pads itself for the home bar. */
 export function VocabBarPanel(props: VocabBarPanelProps): ReactElement {
@@ -28,6 +30,7 @@ export function VocabBarPanel(props: VocabBarPanelProps): ReactElement {
 	const navigation = useNavigation();
 	const bottomInset = Math.max(useSafeAreaInsets().bottom, useKeyboardHeight());
 	const windowHeight = useWindowDimensions().height;
+	const windowShape = useWindowShape();
 	const { isUnrestricted } = useAllowedTools();
 	const { bar, tab } = props.dock.selection;
 
@@ -38,7 +41,7 @@ export function VocabBarPanel(props: VocabBarPanelProps): ReactElement {
 				browseResources: () => navigation.navigate("BarResources"),
 			}
 		: null;
-	const height = Math.min(MAX_PANEL_HEIGHT, windowHeight * MAX_WINDOW_SHARE) + bottomInset;
+	const height = Math.min(PANEL_HEIGHTS[windowShape], windowHeight * MAX_WINDOW_SHARE) + bottomInset;
 	return (
 		<View
 			role="region"
