@@ -2,5 +2,5 @@ import { StyleSheet } from "react-native";
 import { SPACING } from "@/ui/tokens/layout";
 
 export const styles = StyleSheet.create({
-	field: { marginHorizontal: SPACING.lg, marginBottom: SPACING.lg },
+	field: { margin: SPACING.lg },
 });

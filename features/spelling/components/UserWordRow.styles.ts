@@ -10,5 +10,5 @@ export const useStyles = createThemedStyles((colours) => ({
 		borderRadius: RADIUS.card,
 		backgroundColor: colours.surface,
 	},
-	word: { flex: 1, fontSize: 19, lineHeight: 26 },
+	word: { flex: 1, minWidth: 0, fontSize: 19, lineHeight: 26 },
 }));

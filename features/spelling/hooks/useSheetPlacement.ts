@@ -1,4 +1,4 @@
-import { type RefObject, useEffect, useRef, useState } from "react";
+import { type RefObject, useCallback, useEffect, useRef, useState } from "react";
 import { useWindowDimensions, type View } from "react-native";
 import { useSettings } from "@/shared/settings/useSettings";
 import { SPACING } from "@/ui/tokens/layout";
@@ -24,15 +24,15 @@ export function useSheetPlacement(editor: SpellingEditor, isSheetOpen: boolean):
 	const maxHeight = Math.min(Math.max(availableHeight, SHEET_HEIGHT_RANGE.min), SHEET_HEIGHT_RANGE.max);
 	const sheetTop = height - maxHeight - pageTop;
 
+	const measurePage = useCallback(() => pageRef.current?.measureInWindow((_left, top) => setPageTop(top)), []);
+
 	useEffect(() => {
 		if (!isSheetOpen) return;
+		// The page can move without a layout event, which reports only changes within its parent.
+		measurePage();
 		editor.setObstruction("corrections", { x: 0, y: sheetTop, w: width, h: height });
 		return () => editor.setObstruction("corrections", null);
-	}, [editor, isSheetOpen, sheetTop, width, height]);
+	}, [editor, isSheetOpen, sheetTop, width, height, measurePage]);
 
-	return {
-		pageRef,
-		maxHeight,
-		measurePage: () => pageRef.current?.measureInWindow((_left, top) => setPageTop(top)),
-	};
+	return { pageRef, measurePage, maxHeight };
 }

@@ -25,3 +25,7 @@
 .selected-word.misspelling {
 	background: var(--misspelling-highlight);
 }
+
+.has-selected-word ~ .drawn-caret {
+	display: none;
+}

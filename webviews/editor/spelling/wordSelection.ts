@@ -161,6 +161,7 @@ export function createSpellingSelectionPlugin(): Plugin {
 			},
 		},
 		props: {
+			attributes: (state) => ({ class: selectionKey.getState(state) ? "has-selected-word" : "" }),
 			decorations: (state) => {
 				const word = selectionKey.getState(state);
 				return (

@@ -1,0 +1,36 @@
+import { Aligner } from "./Aligner";
+import { END_MARK } from "./editCosts";
+
+const COSTS = {
+	substitution: 40,
+	gap: 30,
+	transposition: 10,
+	omittedDouble: 4,
+	addedDouble: 6,
+	rules: new Map([
+		["", new Map([["e", 8]])],
+		["f", new Map([["ph", 2]])],
+		["t$", new Map([["ed$", 12]])],
+	]),
+};
+
+describe("Aligner", () => {
+	it.each([
+		["identical text", "lava", "lava", 0],
+		["an unlisted substitution", "lana", "lava", 40],
+		["an unlisted insertion", "larva", "lava", 30],
+		["a listed omission", "hom", "home", 8],
+		["a transposition", "form", "from", 10],
+		["a missed double", "leter", "letter", 4],
+		["an added double", "untill", "until", 6],
+		["a rule of several letters", "graf", "graph", 2],
+		["a rule for a word's end", "jumpt", "jumped", 12],
+		["an edit of the first letter, at one and a half times", "fone", "phone", 3],
+	])("costs %s", (_title, typed, intended, expectedCost) => {
+		expect(new Aligner(COSTS, typed + END_MARK).alignText(intended)).toBe(expectedCost);
+	});
+
+	it("charges nothing for the untyped ending of a prefix", () => {
+		expect(new Aligner(COSTS, "graf").alignText("graphical")).toBe(2);
+	});
+});
