@@ -36,10 +36,10 @@ export class SpellChecker {
 
 	/** True for an unknown word, and for "I" or a name without its capital. */
 	isMisspelled(word: string): boolean {
-		if (word.length === 1 || !LATIN_LETTER_PATTERN.test(word)) return word === "i";
 		const normalisedWord = normaliseWord(word);
 		const noun = removePossessive(normalisedWord);
 		if (this.extraWords.has(normalisedWord) || this.extraWords.has(noun)) return false;
+		if (word.length === 1 || !LATIN_LETTER_PATTERN.test(word)) return word === "i";
 		const { lexicon } = this.languageData;
 		if (!isKnownWord(lexicon, word, this.variant)) return true;
 		return word === word.toLowerCase() && lexicon.isName(lexicon.findWordId(noun));

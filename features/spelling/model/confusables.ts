@@ -7,7 +7,7 @@ import { normaliseWord } from "@/shared/text/words";
 import confusableSets from "./confusableSets.json";
 
 /** The natural log of how much likelier another word must be in the same context. */
-const MIN_MARGINS = { confusedWord: 4, splitWord: 5.5 };
+const MIN_MARGINS = { confusedWord: 4.25, splitWord: 5.5 };
 /** The share of a word's advantage in plain frequency that does not count as evidence from context. */
 const FREQUENCY_DISCOUNT = 0.15;
 
