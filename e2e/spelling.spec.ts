@@ -1,5 +1,7 @@
+import { createFormPdf } from "@/test/pdfFixtures";
 import { seedDocument } from "@/test/seedRecords";
 import { expect, test } from "./support/fixtures";
+import { ReaderDriver } from "./support/ReaderDriver";
 import { SpellingDriver } from "./support/SpellingDriver";
 
 const SHEET_HANDLE_HEIGHT = 24;
@@ -82,4 +84,17 @@ test("keeps the last word of a long document visible above its corrections", asy
 	const captionBox = await editor.sheet.getByText("You wrote").boundingBox();
 	await expect(editor.misspellings).toBeInViewport();
 	expect(wordBox.y + wordBox.height).toBeLessThan(captionBox.y - SHEET_HANDLE_HEIGHT);
+});
+
+test("corrects a word in a PDF answer", async ({ app }) => {
+	const reader = new ReaderDriver(app);
+	await reader.openFile(await createFormPdf());
+	await reader.getAnswer("1 (a)").tap();
+	await reader.typeAnswer("The preshur ");
+	const editor = new SpellingDriver(app);
+	await editor.misspellings.tap();
+	await editor.tapSheetButton("pressure");
+	await editor.expectText("The pressure ");
+	await app.tapButtons("Done");
+	await expect(reader.getAnswer("1 (a)")).toHaveText("The pressure");
 });

@@ -1,7 +1,9 @@
 import { insertUserWord } from "@/db/repositories/userWords";
 import { PROFILE_ID } from "@/test/createFakeStorage";
+import { createFormPdf } from "@/test/pdfFixtures";
 import { seedDocument } from "@/test/seedRecords";
 import { expect, test } from "../support/fixtures";
+import { ReaderDriver } from "../support/ReaderDriver";
 import { SpellingDriver } from "../support/SpellingDriver";
 import { captureScreen } from "./captureScreen";
 
@@ -48,4 +50,14 @@ test("my words", async ({ app, page }) => {
 	for (const word of words) await app.tapButtons(`Delete ${word}`, "Delete");
 	await expect(page.getByText("It will be taken out")).toBeHidden();
 	await captureScreen(page, "my-words-empty");
+});
+
+test("corrections in a PDF answer", async ({ app, page }) => {
+	const reader = new ReaderDriver(app);
+	await reader.openFile(await createFormPdf());
+	await reader.getAnswer("1 (a)").tap();
+	await reader.typeAnswer("The plates push together, and over many years the preshur ");
+	await new SpellingDriver(app).misspellings.tap();
+	await app.getButton("Ignore").tap({ trial: true });
+	await captureScreen(page, "spelling-answer");
 });

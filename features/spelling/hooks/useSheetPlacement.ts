@@ -24,7 +24,10 @@ export function useSheetPlacement(editor: SpellingEditor, isSheetOpen: boolean):
 	const maxHeight = Math.min(Math.max(availableHeight, SHEET_HEIGHT_RANGE.min), SHEET_HEIGHT_RANGE.max);
 	const sheetTop = height - maxHeight - pageTop;
 
-	const measurePage = useCallback(() => pageRef.current?.measureInWindow((_left, top) => setPageTop(top)), []);
+	const measurePage = useCallback(
+		() => pageRef.current?.measureInWindow((_left, top) => setPageTop(top)),
+		[],
+	);
 
 	useEffect(() => {
 		if (!isSheetOpen) return;

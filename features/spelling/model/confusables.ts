@@ -7,7 +7,7 @@ import { normaliseWord } from "@/shared/text/words";
 import confusableSets from "./confusableSets.json";
 
 /** The natural log of how much likelier another word must be in the same context. */
-const MIN_MARGINS = { confusedWord: 4.25, splitWord: 5.5 };
+const MIN_CONTEXT_MARGIN = 4.25;
 /** The share of a word's advantage in plain frequency that does not count as evidence from context. */
 const FREQUENCY_DISCOUNT = 0.15;
 
@@ -46,9 +46,11 @@ export function isAlternativeFavoured(
 	const scoreWords = createContextScorer(languageData, phrase);
 	const currentScore = scoreWords(wordIds);
 	const frequency = getJointFrequency(lexicon, wordIds);
-	const minMargin = wordIds.length === 1 ? MIN_MARGINS.confusedWord : MIN_MARGINS.splitWord;
 	return alternativeIds.some((alternativeId) => {
 		const frequencyAdvantage = Math.log(lexicon.getFrequency(alternativeId) / frequency);
-		return scoreWords([alternativeId]) - currentScore - FREQUENCY_DISCOUNT * frequencyAdvantage >= minMargin;
+		return (
+			scoreWords([alternativeId]) - currentScore - FREQUENCY_DISCOUNT * frequencyAdvantage >=
+			MIN_CONTEXT_MARGIN
+		);
 	});
 }
