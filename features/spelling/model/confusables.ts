@@ -7,7 +7,8 @@ import { normaliseWord } from "@/shared/text/words";
 import confusableSets from "./confusableSets.json";
 
 /** The natural log of how much likelier another word must be in the same context. */
-const MIN_CONTEXT_MARGIN = 4.25;
+const MIN_CONFUSED_WORD_MARGIN = 4.25;
+const MIN_SPLIT_WORD_MARGIN = 3.5;
 /** The share of a word's advantage in plain frequency that does not count as evidence from context. */
 const FREQUENCY_DISCOUNT = 0.15;
 
@@ -34,6 +35,14 @@ export function listConfusableIds(lexicon: Lexicon, word: string, variant: Spell
 	).filter((wordId) => wordId !== NO_WORD && lexicon.isSuggestible(wordId, variant));
 }
 
+function getMinMargin(lexicon: Lexicon, wordIds: number[], alternativeId: number): number {
+	if (wordIds.length > 1) return MIN_SPLIT_WORD_MARGIN;
+	const frequencyAdvantage = Math.log(
+		lexicon.getFrequency(alternativeId) / getJointFrequency(lexicon, wordIds),
+	);
+	return MIN_CONFUSED_WORD_MARGIN + FREQUENCY_DISCOUNT * frequencyAdvantage;
+}
+
 /** True when the context strongly favours one of `alternativeIds` over the one or two words of `phrase`. */
 export function isAlternativeFavoured(
 	languageData: LanguageData,
@@ -45,12 +54,8 @@ export function isAlternativeFavoured(
 	if (wordIds.includes(NO_WORD)) return false;
 	const scoreWords = createContextScorer(languageData, phrase);
 	const currentScore = scoreWords(wordIds);
-	const frequency = getJointFrequency(lexicon, wordIds);
-	return alternativeIds.some((alternativeId) => {
-		const frequencyAdvantage = Math.log(lexicon.getFrequency(alternativeId) / frequency);
-		return (
-			scoreWords([alternativeId]) - currentScore - FREQUENCY_DISCOUNT * frequencyAdvantage >=
-			MIN_CONTEXT_MARGIN
-		);
-	});
+	return alternativeIds.some(
+		(alternativeId) =>
+			scoreWords([alternativeId]) - currentScore >= getMinMargin(lexicon, wordIds, alternativeId),
+	);
 }
