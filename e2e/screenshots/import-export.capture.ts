@@ -27,7 +27,7 @@ test("opening files", async ({ app }) => {
 	await pickFile(app, "Open file", "Holiday photo.png", PNG_BYTES);
 	await captureSheet(app, "Choose another file", "open-unsupported");
 	await pickFile(app, "Choose another file", "Encyclopedia.pdf", await createBlankPdf(1001));
-	await expect(app.page.getByText("This PDF is too long")).toBeVisible();
+	await expect(app.page.getByText("This file is too long")).toBeVisible();
 	await captureSheet(app, "Choose another file", "open-too-long");
 	await pickFile(app, "Choose another file", LONG_NAME, await createBlankPdf(1));
 	await captureSheet(app, "Use as a worksheet", "open-scan");

@@ -1,4 +1,4 @@
-import { strToU8, zipSync } from "fflate";
+import { strToU8, unzipSync, zipSync } from "fflate";
 import { createDocx, createParagraphXml, createRunXml, PICTURE_XML, PNG_BYTES } from "@/test/docxFixtures";
 import { createBody, createHeading, createParagraph, createText } from "@/test/richTextNodes";
 import { getPlainText } from "../text/richText";
@@ -146,6 +146,14 @@ describe("rejection", () => {
 		["truncated XML", "damaged", createDocx("<w:p/>", {}, (xml) => xml.slice(0, -20))],
 		["an ordinary ZIP file", "unsupported", zipSync({ "notes.txt": strToU8("Text") })],
 		["a spreadsheet", "unsupported", createDocx("", {}, () => "<workbook/>")],
+		[
+			"1,001 recorded pages",
+			"tooManyPages",
+			zipSync({
+				...unzipSync(validBytes),
+				"docProps/app.xml": strToU8("<Properties><Pages>1001</Pages></Properties>"),
+			}),
+		],
 		["over 200 MB unpacked", "tooLargeUnpacked", createZipDeclaringSize(201 * 1024 * 1024)],
 	])("rejects %s as %s", async (_, reason, bytes) => {
 		await expect(readDocx(bytes, OPTIONS)).rejects.toMatchObject({ reason });

@@ -1,7 +1,7 @@
-import { FileRejectedError } from "../../files/fileLimits";
+import { FileRejectedError, MAX_PAGE_COUNT } from "../../files/fileLimits";
 import type { Task } from "../../tasks/task";
 import { DocxPackage } from "./DocxPackage";
-import type { XmlElement } from "./xml";
+import { findChild, type XmlElement } from "./xml";
 
 /** The main part of a Word file, and the parts that it refers to. */
 export interface DocumentParts {
@@ -23,11 +23,18 @@ const XML_PART_TYPES = [
 
 type XmlPartType = (typeof XML_PART_TYPES)[number];
 
+/** A Word file has no fixed pages, so this uses the count that the last program to save it recorded. */
+async function assertPageCount(docxPackage: DocxPackage): Promise<void> {
+	const pageCount = Number(findChild(await docxPackage.readXml("docProps/app.xml"), "Pages")?.text);
+	if (pageCount > MAX_PAGE_COUNT) throw new FileRejectedError("tooManyPages");
+}
+
 export async function loadDocumentParts(bytes: Uint8Array, task: Task): Promise<DocumentParts> {
 	const docxPackage = new DocxPackage(bytes);
 	const packageRelationships = await docxPackage.readRelationships("");
 	const mainPath = packageRelationships.find(({ type }) => type === "officeDocument")?.path;
 	if (!mainPath) throw new FileRejectedError("unsupported");
+	await assertPageCount(docxPackage);
 	const root = await docxPackage.readXml(mainPath, task);
 	if (!root) throw new FileRejectedError("damaged");
 	// Spreadsheets and presentations use the same container.
