@@ -1,4 +1,4 @@
-import { act, screen } from "@testing-library/react-native";
+import { act, configure, screen } from "@testing-library/react-native";
 import { listWorksheets } from "@/db/repositories/worksheets";
 import { AllowedToolsContext } from "@/shared/tools/AllowedToolsContext";
 import { getAllowedTools } from "@/shared/tools/allowedTools";
@@ -14,10 +14,9 @@ const ACTIVE_EXAM = { state: "active", allowed: {}, allowedBarIds: [] };
 
 let services;
 
-// The first conversion loads the libraries, which would outlast a query's timeout.
-beforeAll(() => {
-	require("@/shared/docx/reading/parseDocx");
-});
+// The first conversion loads its library, which outlasts the default timeout.
+configure({ asyncUtilTimeout: 30_000 });
+
 beforeEach(async () => {
 	services = await createFakeServices();
 	services.filePicker.filesByUrl.set(FILE_URL, createExternalFile("Quiz.docx", createQuizDocx()));

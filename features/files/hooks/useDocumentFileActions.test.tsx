@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, configure, fireEventAsync, screen, waitFor } from "@testing-library/react-native";
 import { DocumentScreen } from "@/composition/document/DocumentScreen";
 import { findDocument } from "@/db/repositories/documents";
 import { readDocx } from "@/shared/docx/docx";
@@ -15,10 +15,9 @@ const SAVED_COPY = { sourceUri: SOURCE_URI, sourceFormat: "docx" };
 let services;
 let documentId;
 
-// The first conversion loads the libraries, which would outlast a query's timeout.
-beforeAll(() => {
-	require("@/shared/docx/writing/buildDocx");
-});
+// The first conversion loads its library, which outlasts the default timeout.
+configure({ asyncUtilTimeout: 30_000 });
+
 beforeEach(async () => {
 	services = await createFakeServices();
 	services.fileExporter.bytesByUri.set(SOURCE_URI, new Uint8Array());
@@ -37,7 +36,7 @@ async function openDocument(columns) {
 }
 
 async function pressButtons(...names) {
-	for (const name of names) fireEvent.press(await screen.findByRole("button", { name }));
+	for (const name of names) await fireEventAsync.press(await screen.findByRole("button", { name }));
 }
 
 async function readSavedText() {
