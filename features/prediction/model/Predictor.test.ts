@@ -59,6 +59,14 @@ describe("adaptation", () => {
 		expect(predictTexts("On Wensday we ran. On Wensday we swam. On Wen")).not.toContain("Wensday");
 	});
 
+	it("offers a possessive that the text has used", () => {
+		expect(predictTexts("We saw the volcano’s crater and the vol")).toContain("volcano's");
+	});
+
+	it("does not learn a pronoun with an apostrophe added", () => {
+		expect(predictTexts("It is your's. That is you")).not.toContain("your's");
+	});
+
 	it("does not learn profanity", () => {
 		expect(predictTexts("oh shit oh shit oh shi")).not.toContain("shit");
 	});

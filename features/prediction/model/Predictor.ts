@@ -3,7 +3,7 @@ import type { ReadingLevel, SpellingVariant } from "@/shared/settings/settings";
 import { getPartialWord, matchCapitals } from "@/shared/text/insertion";
 import { normaliseWord } from "@/shared/text/words";
 import { getAdaptationText } from "./adaptationText";
-import { type CustomWord, hasRequiredContext } from "./customWords";
+import { type CustomWord, findCustomSoundAlikes, hasRequiredContext } from "./customWords";
 import { type Candidate, OfferHistory } from "./OfferHistory";
 import { type Term, TermIndex } from "./TermIndex";
 import { scoreSoundAlike, WordScorer } from "./WordScorer";
@@ -13,6 +13,8 @@ const CANDIDATE_LIMIT = 26;
 /** Lower, because the first query for a word also reads the document. */
 const EMPTY_PREFIX_CANDIDATE_LIMIT = 16;
 const MIN_SOUND_ALIKE_PREFIX_LENGTH = 3;
+/** In nats: about what the sound index charges for a spelling by sound. */
+const CUSTOM_SOUND_ALIKE_COST = 4.5;
 /** The number of characters before a word that identify its position. */
 const POSITION_KEY_LENGTH = 48;
 
@@ -129,17 +131,22 @@ export class Predictor {
 
 	private findSoundAlikes(typedPrefix: string, scorer: WordScorer, options: PredictionOptions): Match[] {
 		if (typedPrefix.length < MIN_SOUND_ALIKE_PREFIX_LENGTH) return [];
-		return this.languageData.soundIndex
-			.findSoundAlikes(normaliseWord(typedPrefix))
-			.flatMap(({ wordId, cost }) => {
-				const term = this.termIndex.getTerm(wordId);
-				const customWord = options.customWords?.find(
-					({ normalisedText, requiredContext }) => normalisedText === term.word && requiredContext === "",
-				);
-				if (!customWord && !this.isAllowed(wordId, options)) return [];
-				const wordScore = scorer.scoreTerm(term, typedPrefix) + (customWord?.boost ?? 0);
-				return { word: term.word, term, score: scoreSoundAlike(term, wordScore, cost) };
-			});
+		const prefix = normaliseWord(typedPrefix);
+		const matches = new Map<string, Match>();
+		for (const { wordId, cost } of this.languageData.soundIndex.findSoundAlikes(prefix)) {
+			if (!this.isAllowed(wordId, options)) continue;
+			const term = this.termIndex.getTerm(wordId);
+			const score = scoreSoundAlike(scorer.scoreTerm(term, typedPrefix), cost, term.frequency);
+			matches.set(term.word, { word: term.word, term, score });
+		}
+		for (const { normalisedText: word, text, boost } of findCustomSoundAlikes(
+			options.customWords ?? [],
+			prefix,
+		)) {
+			const score = scoreSoundAlike(boost, CUSTOM_SOUND_ALIKE_COST) + (matches.get(word)?.score ?? 0);
+			matches.set(word, { word, text, score });
+		}
+		return [...matches.values()];
 	}
 
 	private getDisplayText(match: Match): string {

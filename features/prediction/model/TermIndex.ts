@@ -5,6 +5,8 @@ import { findWords, normaliseWord } from "@/shared/text/words";
 
 const STEM_PATTERN = /^(.{3,}?)(?:ies|ied|ing|ion|es|ed|er|ly|s|e|y)?$/;
 const CLAUSE_END_PATTERN = /[,.!?;:\n]/;
+/** The possessive of a word this common is nearly always a misspelling, such as "your's" or "her's". */
+const FUNCTION_WORD_FREQUENCY = 6e-4;
 
 /** A lexicon word or its possessive. Each exists once per `TermIndex`, so terms compare by identity. */
 export interface Term {
@@ -51,7 +53,7 @@ export class TermIndex {
 		const wordId = lexicon.findWordId(normalisedWord);
 		if (wordId !== NO_WORD) return this.getTerm(wordId);
 		const nounId = lexicon.findWordId(removePossessive(normalisedWord));
-		if (nounId === NO_WORD) return null;
+		if (nounId === NO_WORD || lexicon.getFrequency(nounId) > FUNCTION_WORD_FREQUENCY) return null;
 		const possessive = this.possessivesByWordId.get(nounId) ?? {
 			...this.getTerm(nounId),
 			word: normalisedWord,

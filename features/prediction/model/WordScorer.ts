@@ -21,8 +21,8 @@ const SOUND_ALIKE_WEIGHTS = { overall: 0.001, frequency: 0.3 };
  * Puts a word that only sounds like the prefix on the scale of the exact matches. The square root stops common
  * words, which are rarely the misspelled ones, from outweighing a closer sound. `cost` is in nats.
  */
-export function scoreSoundAlike(term: Term, wordScore: number, cost: number): number {
-	const smoothedScore = wordScore + SOUND_ALIKE_WEIGHTS.frequency * term.frequency;
+export function scoreSoundAlike(wordScore: number, cost: number, frequency = 0): number {
+	const smoothedScore = wordScore + SOUND_ALIKE_WEIGHTS.frequency * frequency;
 	return SOUND_ALIKE_WEIGHTS.overall * Math.sqrt(smoothedScore) * Math.exp(-cost);
 }
 

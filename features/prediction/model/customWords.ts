@@ -1,3 +1,4 @@
+import { doubleMetaphone } from "double-metaphone";
 import type { Lexicon } from "@/shared/lexicon/Lexicon";
 import { removePossessive } from "@/shared/lexicon/wordForms";
 import { findWords, normaliseWord } from "@/shared/text/words";
@@ -6,11 +7,13 @@ import { findWords, normaliseWord } from "@/shared/text/words";
 const BAR_BOOST = 0.005;
 const USER_WORD_BOOST = 0.0005;
 const PHRASE_CONTINUATION_BOOST = 0.1;
+const MIN_SOUND_KEY_LENGTH = 2;
 
 /** A bar entry, the rest of a bar phrase, or one of "My words". It is offered at every reading level. */
 export interface CustomWord {
 	text: string;
 	normalisedText: string;
+	soundKey: string;
 	/** The normalised start of the phrase that must come just before `text`, or "". */
 	requiredContext: string;
 	boost: number;
@@ -20,6 +23,7 @@ function createCustomWord(text: string, boost: number, requiredContext = ""): Cu
 	return {
 		text,
 		normalisedText: normaliseWord(text),
+		soundKey: doubleMetaphone(text)[0],
 		requiredContext: normaliseWord(requiredContext),
 		boost,
 	};
@@ -59,5 +63,15 @@ export function hasRequiredContext(
 	return (
 		normalisedTextBeforeWord.endsWith(requiredContext) &&
 		!/\p{L}/u.test(normalisedTextBeforeWord.at(-requiredContext.length - 1) ?? "")
+	);
+}
+
+/** Matches by Double Metaphone key, because the sound index has only lexicon words and favours common ones. */
+export function findCustomSoundAlikes(customWords: readonly CustomWord[], prefix: string): CustomWord[] {
+	const [prefixKey] = doubleMetaphone(prefix);
+	if (prefixKey.length < MIN_SOUND_KEY_LENGTH) return [];
+	return customWords.filter(
+		({ soundKey, normalisedText, requiredContext }) =>
+			requiredContext === "" && soundKey.startsWith(prefixKey) && !normalisedText.startsWith(prefix),
 	);
 }
