@@ -7,7 +7,7 @@ import { normaliseWord } from "@/shared/text/words";
 import confusableSets from "./confusableSets.json";
 
 /** The natural log of how much likelier another word must be in the same context. */
-const MIN_CONFUSED_WORD_MARGIN = 4.25;
+const MIN_CONFUSED_WORD_MARGIN = 4;
 const MIN_SPLIT_WORD_MARGIN = 3.5;
 /** The share of a word's advantage in plain frequency that does not count as evidence from context. */
 const FREQUENCY_DISCOUNT = 0.15;
