@@ -1,4 +1,4 @@
-export interface PlaybackRequest {
+interface PlaybackRequest {
 	/** From `FileStore.resolveUri`. */
 	uri: string;
 	onProgress(positionSec: number): void;

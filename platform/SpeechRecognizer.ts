@@ -1,5 +1,5 @@
 /** "online" sends audio to the recognition service of the phone's maker. */
-export type RecognitionMode = "onDevice" | "online";
+type RecognitionMode = "onDevice" | "online";
 
 export type RecognitionOutcome = "finished" | "denied" | "unavailable";
 

@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { PredictorRow } from "@/features/prediction/components/PredictorRow";
 import { RecorderSheet } from "@/features/voice-notes/components/RecorderSheet";
 import { WorkspaceScreen } from "@/features/workspace/screens/WorkspaceScreen";
 import type { ScreenProps } from "@/shared/navigation/routes";
@@ -12,7 +13,7 @@ export function WorkspaceRoute({ navigation, route }: ScreenProps<"Workspace">):
 			onBack={navigation.goBack}
 			onOpenDocument={(documentId) => navigation.navigate("Document", { documentId })}
 			onOpenVocabBar={(barId) => navigation.navigate("VocabBarEditor", { barId })}
-			renderWritingSupport={() => null}
+			renderWritingSupport={(target) => <PredictorRow target={target} />}
 			renderRecorder={(recorderProps) => <RecorderSheet {...recorderProps} />}
 		/>
 	);

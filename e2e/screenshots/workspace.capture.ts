@@ -1,6 +1,8 @@
-import { expect, test } from "../support/fixtures";
+import { expect } from "../support/fixtures";
+import { test } from "../support/serverFixtures";
 import { holdTouch } from "../support/touch";
-import { addIdea, choosePhoto, recordNote, seedCatalogueWorkspace } from "../support/workspace";
+import { denyPermissions, recordNote } from "../support/voice";
+import { addIdea, seedCatalogueWorkspace } from "../support/workspace";
 import { captureScreen } from "./captureScreen";
 
 test.use({ permissions: ["microphone"] });
@@ -21,7 +23,11 @@ test("building a map", async ({ app, page }) => {
 	await app.tapButtons("Voice");
 	await recordNote(app, 1);
 	await app.tapButtons("Fit to screen", "Volcanoes, locked");
-	await choosePhoto(app, "assets/icon.png");
+	await app.tapButtons("Picture", "Search for a picture");
+	await page.getByRole("searchbox").fill("volcano");
+	await expect(page.getByText("Pictures: ")).toBeVisible();
+	await captureScreen(page, "workspace-picture-results");
+	await page.getByRole("dialog").getByRole("button", { name: "volcano" }).first().tap();
 	await expect(page.getByTestId("canvas").locator("img")).toBeVisible();
 	await app.tapButtons("Fit to screen", "Voice note");
 	await captureScreen(page, "workspace");
@@ -52,4 +58,29 @@ test("a ready-made map", async ({ app, page }) => {
 	await app.tapButtons("Close");
 	await holdTouch(app.getButton("My essay, locked"), () => expect(app.getButton("Unlock")).toBeInViewport());
 	await captureScreen(page, "workspace-unlock");
+});
+
+test("picture states and the longest text", async ({ app, page, context }) => {
+	await denyPermissions(context);
+	await app.launchApp();
+	await app.tapButtons("New workspace", "Picture");
+	await expect(app.getButton("Search for a picture")).toBeInViewport();
+	await captureScreen(page, "workspace-picture-sources");
+	await app.tapButtons("Take a photo");
+	await expect(app.getButton("Open Settings")).toBeInViewport();
+	await captureScreen(page, "workspace-camera-denied");
+	await app.tapButtons("Close", "Picture", "Search for a picture");
+	await page.getByRole("searchbox").fill("zzzz");
+	await expect(page.getByText("No pictures found")).toBeVisible();
+	await captureScreen(page, "workspace-picture-no-results");
+	await app.setAirplaneMode(true);
+	await page.getByRole("searchbox").fill("castle");
+	await expect(page.getByText("Connect to the internet to search")).toBeVisible();
+	await captureScreen(page, "workspace-picture-offline");
+	await app.tapButtons("Close", "Add an idea");
+	await page.keyboard.insertText(
+		"Shakespeare presents ambition as the cause of Macbeth's downfall. ".repeat(8),
+	);
+	await expect(page.getByRole("alert")).toBeVisible();
+	await captureScreen(page, "workspace-longest-text");
 });

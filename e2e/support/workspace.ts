@@ -1,7 +1,6 @@
 import { readFileSync } from "node:fs";
 import { storeLibraryWorkspace } from "@/shared/workspace/storeLibraryWorkspace";
 import { PROFILE_ID } from "@/test/createFakeStorage";
-import { expect } from "./fixtures";
 
 export function seedCatalogueWorkspace(storage, itemId) {
 	const file = JSON.parse(readFileSync(`server/catalogue/workspaces/${itemId}.json`, "utf8"));
@@ -22,15 +21,14 @@ export async function choosePhoto(app, file) {
 	await (await fileChooser).setFiles(file);
 }
 
-/** Waits until the open recorder's timer shows at least `durationSec`. */
-export async function waitForRecordedDuration(page, durationSec) {
-	const readSeconds = async () => Number((await page.getByRole("timer").textContent()).split(":")[1]);
-	await expect.poll(readSeconds, { intervals: [100] }).toBeGreaterThanOrEqual(durationSec);
-}
-
-/** Records in the open recorder, and adds the note. */
-export async function recordNote(app, durationSec) {
-	await app.tapButtons("Record");
-	await waitForRecordedDuration(app.page, durationSec);
-	await app.tapButtons("Stop recording", "Add note");
+/** Spreads two fingers apart around `centre`. */
+export async function pinchOpen(page, centre) {
+	const session = await page.context().newCDPSession(page);
+	for (const [index, offset] of [30, 45, 60, 75, 90, 105, 120, 135].entries()) {
+		await session.send("Input.dispatchTouchEvent", {
+			type: index === 0 ? "touchStart" : "touchMove",
+			touchPoints: [-offset, offset].map((offsetX) => ({ x: centre.x + offsetX, y: centre.y })),
+		});
+	}
+	await session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
 }

@@ -1,5 +1,6 @@
 import {
 	AudioModule,
+	getRecordingPermissionsAsync,
 	type AudioRecorder as NativeRecorder,
 	type RecordingOptions,
 	RecordingPresets,
@@ -64,6 +65,8 @@ async function startRecording(): Promise<ActiveRecording> {
 }
 
 export const audioRecorder: AudioRecorder = {
-	requestPermission: async () => (await requestRecordingPermissionsAsync()).granted,
+	// On Android even a request that shows no prompt can pause the activity, which would end the recording.
+	requestPermission: async () =>
+		(await getRecordingPermissionsAsync()).granted || (await requestRecordingPermissionsAsync()).granted,
 	startRecording,
 };

@@ -67,6 +67,8 @@ export function createSpeechRecognizer(): SpeechRecognizer {
 			return Recognition.isRecognitionAvailable() ? "online" : null;
 		},
 		requestPermission: async (mode) => {
+			// On Android even a request that shows no prompt can pause the activity, which would end dictation.
+			if ((await Recognition.getPermissionsAsync()).granted) return true;
 			// Only Apple's online recogniser needs the speech recognition permission besides the microphone.
 			const permission =
 				IS_IOS && mode === "onDevice"

@@ -1,7 +1,7 @@
 import { matchCapitals } from "@/shared/text/insertion";
 import { findSpokenCommand } from "./spokenCommands";
 
-export interface TranscriptContext {
+interface TranscriptContext {
 	/** The text before the caret. */
 	textBefore: string;
 	/** Decides whether a word that the recogniser capitalised is normally lowercase. */

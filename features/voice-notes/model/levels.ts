@@ -1,4 +1,4 @@
-export const LEVEL_BAR_COUNT = 40;
+const LEVEL_BAR_COUNT = 40;
 
 // Room noise on a phone's microphone is around this level.
 const SILENCE_DB = -55;

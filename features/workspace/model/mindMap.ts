@@ -20,7 +20,7 @@ export function findCell(map: MindMap, cellId: string | null): MapCell | undefin
 	return map.cells.find((cell) => cell.id === cellId);
 }
 
-export function hasEndpoint(link: MapLink, cellId: string | null): boolean {
+function hasEndpoint(link: MapLink, cellId: string | null): boolean {
 	return link.fromCellId === cellId || link.toCellId === cellId;
 }
 

@@ -16,9 +16,9 @@ export interface WorkspaceContent {
 }
 
 /** What the writer is doing with the selected cell. */
-export type SelectionMode = "select" | "edit" | "link" | "arrange" | "menu" | "unlock";
+type SelectionMode = "select" | "edit" | "link" | "arrange" | "menu" | "unlock";
 
-export interface WorkspaceState extends WorkspaceContent {
+interface WorkspaceState extends WorkspaceContent {
 	/** `map` is `history.present`, except that it also shows a new cell that has no text yet. */
 	history: History<MindMap>;
 	selectedCellId: string | null;
