@@ -10,6 +10,8 @@ export interface EditorHostProps {
 	ref: Ref<EditorHostHandle>;
 	/** Opens the keyboard at once on Android, where a WebView cannot do so before its first tap. */
 	autoFocus: boolean;
+	/** Removes Look Up, Translate, Replace and Share from the iOS selection menu. */
+	isMenuRestricted: boolean;
 	onMessage(data: string): void;
 }
 

@@ -8,6 +8,7 @@ import type { EditorHost } from "./EditorHost";
 import type { FileExporter } from "./FileExporter";
 import type { FilePicker } from "./FilePicker";
 import type { FileStore } from "./FileStore";
+import type { ForegroundObserver } from "./ForegroundObserver";
 import type { Haptics } from "./Haptics";
 import type { ImagePicker } from "./ImagePicker";
 import type { InAppBrowser } from "./InAppBrowser";
@@ -30,6 +31,8 @@ export interface PlatformServices {
 	regionCode: string | null;
 	/** Returns a random UUID. */
 	createId(): string;
+	/** While `isEnabled`, the screen neither dims nor locks. */
+	setKeepAwake(isEnabled: boolean): void;
 	assetReader: AssetReader;
 	audioPlayer: AudioPlayer;
 	audioRecorder: AudioRecorder;
@@ -40,6 +43,7 @@ export interface PlatformServices {
 	fileExporter: FileExporter;
 	filePicker: FilePicker;
 	fileStore: FileStore;
+	foreground: ForegroundObserver;
 	haptics: Haptics;
 	imagePicker: ImagePicker;
 	inAppBrowser: InAppBrowser;

@@ -6,6 +6,7 @@ import {
 	FakeNetworkObserver,
 } from "./fakes/deviceObservers";
 import { createFakeEditorServices } from "./fakes/FakeEditorPage";
+import { FakeEventSource } from "./fakes/FakeEventSource";
 import { FakeFileExporter } from "./fakes/FakeFileExporter";
 import { FakeFilePicker } from "./fakes/FakeFilePicker";
 import { FakePdfPage } from "./fakes/FakePdfPage";
@@ -32,10 +33,12 @@ export async function createFakeServices(overrides = {}) {
 		// A test that makes requests passes the address of a server that it started.
 		apiUrl: "unconfigured:",
 		regionCode: "GB",
+		setKeepAwake: () => undefined,
 		assetReader: fakeAssetReader,
 		audioPlayer: new FakeAudioPlayer(),
 		audioRecorder: new FakeAudioRecorder(),
 		backButton: new FakeBackButton(),
+		foreground: new FakeEventSource(),
 		haptics: new FakeHaptics(),
 		imagePicker: new FakeImagePicker(),
 		cryptography: nodeCryptography,

@@ -1,68 +1,49 @@
 import { type ReactElement, useState } from "react";
-import { useTranslation } from "react-i18next";
+import { DocumentHeader } from "@/features/editor/components/DocumentHeader";
 import { FindBar } from "@/features/editor/components/FindBar";
 import { useDocumentSession } from "@/features/editor/hooks/useDocumentSession";
 import { useEditorExit } from "@/features/editor/hooks/useEditorExit";
 import type { DocumentDraft } from "@/features/editor/services/DocumentDraft";
-import { NoteButton } from "@/features/voice-notes/components/NoteButton";
-import { useVoiceChips } from "@/features/voice-notes/hooks/useVoiceChips";
-import { SaveFailureNotice } from "@/shared/autosave/SaveFailureNotice";
-import { Screen } from "@/ui/molecules/Screen";
-import { ToolbarButton } from "@/ui/molecules/ToolbarButton";
-import { AnswerLayer } from "../reader/AnswerLayer";
+import { useExamSession } from "@/features/exam/hooks/useExamSession";
 import { useDocumentWorksheet } from "../reader/useDocumentWorksheet";
-import { WritingArea } from "../writing/WritingArea";
+import { DocumentLayout } from "./DocumentLayout";
 import { DocumentMenu } from "./DocumentMenu";
 import { DocumentTopBar } from "./DocumentTopBar";
 
 export function DocumentEditor({ draft }: { draft: DocumentDraft }): ReactElement {
-	const { t } = useTranslation("editor");
-	const session = useDocumentSession(draft);
+	const isExamScript = useExamSession(draft.detailsStore.getState().id)?.state === "ended";
+	const session = useDocumentSession(draft, isExamScript);
 	const { editor, isReadOnly } = session;
 	const exitScreen = useEditorExit(editor);
-	useVoiceChips(editor.bridge, session.details.id);
 	const worksheet = useDocumentWorksheet(session);
-	const [isMenuOpen, setIsMenuOpen] = useState(false);
 	const [isFindOpen, setIsFindOpen] = useState(false);
 
-	/** Every menu action sees saved text and complete writing events. */
-	async function openMenu(): Promise<void> {
-		editor.blur();
-		await editor.flush();
-		setIsMenuOpen(true);
-	}
-
+	const topBar = isFindOpen ? (
+		<FindBar editor={editor} canReplace={!isReadOnly} onClose={() => setIsFindOpen(false)} />
+	) : (
+		<DocumentTopBar
+			editor={isReadOnly ? null : editor}
+			renderHeader={(editingButtons) => (
+				<DocumentHeader session={session} onBack={exitScreen}>
+					{editingButtons}
+				</DocumentHeader>
+			)}
+		/>
+	);
 	return (
-		<AnswerLayer reader={worksheet.reader} recordEvent={worksheet.recordAnswerEvent}>
-			<Screen isFullBleed hasOwnBottomInset>
-				{isFindOpen ? (
-					<FindBar editor={editor} canReplace={!isReadOnly} onClose={() => setIsFindOpen(false)} />
-				) : (
-					<DocumentTopBar session={session} onBack={exitScreen} />
-				)}
-				<SaveFailureNotice autosave={session.autosave} />
-				<WritingArea
-					editor={editor}
-					recordEvent={session.recordEvent}
-					isReadOnly={isReadOnly || worksheet.isFullScreen}
-					isPredictorHidden={isFindOpen}
-					renderPage={worksheet.renderPage}
-					noteButton={<NoteButton session={session} />}
-					barChoiceStorage={{ initialChoice: session.details, saveChoice: session.updateColumns }}
-					toolbarButtons={
-						<>
-							{worksheet.toolbarButton}
-							<ToolbarButton icon="dots-horizontal" label={t("toolbar.menu")} onPress={openMenu} />
-						</>
-					}
-				/>
+		<DocumentLayout
+			session={session}
+			worksheet={worksheet}
+			topBar={topBar}
+			isPredictorHidden={isFindOpen}
+			renderMenu={(menuProps) => (
 				<DocumentMenu
+					{...menuProps}
 					session={session}
-					isVisible={isMenuOpen}
-					onClose={() => setIsMenuOpen(false)}
+					isExamScript={isExamScript}
 					onFind={() => setIsFindOpen(true)}
 				/>
-			</Screen>
-		</AnswerLayer>
+			)}
+		/>
 	);
 }

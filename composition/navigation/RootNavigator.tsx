@@ -13,33 +13,44 @@ import { FontSettingsScreen } from "@/features/settings/screens/FontSettingsScre
 import { MyWordsScreen } from "@/features/spelling/screens/MyWordsScreen";
 import { VocabBarEditorScreen } from "@/features/vocabulary/screens/VocabBarEditorScreen";
 import type { RootRoutes } from "@/shared/navigation/routes";
+import { useAllowedTools } from "@/shared/tools/AllowedToolsContext";
 import { DocumentScreen } from "../document/DocumentScreen";
+import { ExamRoute } from "../exam/ExamRoute";
+import { ExamSetupRoute } from "../exam/ExamSetupRoute";
 import { ReaderScreen } from "../reader/ReaderScreen";
 import { WorkspaceRoute } from "../workspace/WorkspaceRoute";
 import { TabNavigator } from "./TabNavigator";
 
 const Stack = createNativeStackNavigator<RootRoutes>();
 
+/** During an exam only the Exam route exists, so no gesture, link or action can reach another screen. */
 export function RootNavigator(): ReactElement {
 	const isMotionReduced = useReducedMotion();
+	const { isUnrestricted } = useAllowedTools();
 	useLibraryLinks();
 	return (
 		<Stack.Navigator screenOptions={{ headerShown: false, animation: isMotionReduced ? "none" : "default" }}>
-			<Stack.Screen name="Tabs" component={TabNavigator} />
-			<Stack.Screen name="Document" component={DocumentScreen} />
-			{/* The iOS back swipe would compete with panning the canvas. */}
-			<Stack.Screen name="Workspace" component={WorkspaceRoute} options={{ gestureEnabled: false }} />
-			<Stack.Screen name="Reader" component={ReaderScreen} options={{ gestureEnabled: false }} />
-			<Stack.Screen name="VocabBarEditor" component={VocabBarEditorScreen} />
-			<Stack.Screen name="BarResources" component={BarResourcesScreen} />
-			<Stack.Screen name="ResourcePreview" component={ResourcePreviewScreen} />
-			<Stack.Screen name="FontSettings" component={FontSettingsScreen} />
-			<Stack.Screen name="ColourSettings" component={ColourSettingsScreen} />
-			<Stack.Screen name="MyWords" component={MyWordsScreen} />
-			<Stack.Screen name="About" component={AboutScreen} />
-			<Stack.Screen name="AdultPin" component={AdultPinScreen} />
-			<Stack.Screen name="Learners" component={LearnersScreen} />
-			<Stack.Screen name="Analytics" component={AnalyticsScreen} />
+			{isUnrestricted && (
+				<Stack.Group>
+					<Stack.Screen name="Tabs" component={TabNavigator} />
+					<Stack.Screen name="Document" component={DocumentScreen} />
+					{/* The iOS back swipe would compete with panning the canvas. */}
+					<Stack.Screen name="Workspace" component={WorkspaceRoute} options={{ gestureEnabled: false }} />
+					<Stack.Screen name="Reader" component={ReaderScreen} options={{ gestureEnabled: false }} />
+					<Stack.Screen name="VocabBarEditor" component={VocabBarEditorScreen} />
+					<Stack.Screen name="BarResources" component={BarResourcesScreen} />
+					<Stack.Screen name="ResourcePreview" component={ResourcePreviewScreen} />
+					<Stack.Screen name="FontSettings" component={FontSettingsScreen} />
+					<Stack.Screen name="ColourSettings" component={ColourSettingsScreen} />
+					<Stack.Screen name="MyWords" component={MyWordsScreen} />
+					<Stack.Screen name="About" component={AboutScreen} />
+					<Stack.Screen name="AdultPin" component={AdultPinScreen} />
+					<Stack.Screen name="Learners" component={LearnersScreen} />
+					<Stack.Screen name="Analytics" component={AnalyticsScreen} />
+					<Stack.Screen name="ExamSetup" component={ExamSetupRoute} />
+				</Stack.Group>
+			)}
+			<Stack.Screen name="Exam" component={ExamRoute} options={{ gestureEnabled: false }} />
 		</Stack.Navigator>
 	);
 }

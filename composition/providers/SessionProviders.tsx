@@ -1,5 +1,6 @@
 import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
 import { type PropsWithChildren, type ReactElement, useState } from "react";
+import { ExamProvider } from "@/features/exam/components/ExamProvider";
 import { AdultGateProvider } from "@/shared/adultPin/AdultGateProvider";
 import { AudioFocus } from "@/shared/audio/AudioFocus";
 import { AudioFocusContext } from "@/shared/audio/AudioFocusContext";
@@ -34,19 +35,21 @@ export function SessionProviders({ children }: PropsWithChildren): ReactElement 
 				<QueryClientProvider client={queryClient}>
 					<AudioFocusContext value={audioFocus}>
 						<ProfileProvider>
-							<SpeechProvider>
-								<ThemedNavigationContainer>
-									<AdultGateProvider>
-										<SheetHost>
-											{children}
-											<ConfirmationHost />
-											<TaskProgressHost />
-											<ImportFailureHost />
-										</SheetHost>
-									</AdultGateProvider>
-									<ToastHost />
-								</ThemedNavigationContainer>
-							</SpeechProvider>
+							<ExamProvider>
+								<SpeechProvider>
+									<ThemedNavigationContainer>
+										<AdultGateProvider>
+											<SheetHost>
+												{children}
+												<ConfirmationHost />
+												<TaskProgressHost />
+												<ImportFailureHost />
+											</SheetHost>
+										</AdultGateProvider>
+										<ToastHost />
+									</ThemedNavigationContainer>
+								</SpeechProvider>
+							</ExamProvider>
 						</ProfileProvider>
 					</AudioFocusContext>
 				</QueryClientProvider>

@@ -1,8 +1,9 @@
 import { useIsFocused } from "@react-navigation/native";
-import { type ReactElement, useEffect } from "react";
+import { type ReactElement, type Ref, useEffect, useImperativeHandle } from "react";
 import { useTranslation } from "react-i18next";
 import { HistoryButtons } from "@/features/editor/components/HistoryButtons";
 import { useEditor } from "@/features/editor/hooks/useEditor";
+import type { EditorController } from "@/features/editor/services/EditorController";
 import { QuestionLayout } from "@/features/reader/components/QuestionLayout";
 import { useAnswerEventRecorder } from "@/features/reader/hooks/useAnswerEventRecorder";
 import { useFieldQuery } from "@/features/reader/hooks/useFieldQuery";
@@ -24,12 +25,19 @@ interface AnswerEditorProps {
 	reader: ReaderSession;
 	field: AnswerField;
 	barChoiceStorage: BarChoiceStorage;
+	editorRef?: Ref<EditorController>;
 	/** Receives the writing events instead of the PDF's own Document. */
 	recordEvent?: RecordWritingEvent;
 }
 
 /** Edits one text field or answer box at full size, below its question, with every writing tool. */
-export function AnswerEditor({ reader, field, barChoiceStorage, ...props }: AnswerEditorProps): ReactElement {
+export function AnswerEditor({
+	reader,
+	field,
+	barChoiceStorage,
+	editorRef,
+	...props
+}: AnswerEditorProps): ReactElement {
 	const { t } = useTranslation(["reader", "common"]);
 	const { answers, autosave, playback } = reader;
 	const recordOwnEvent = useAnswerEventRecorder(reader);
@@ -45,6 +53,7 @@ export function AnswerEditor({ reader, field, barChoiceStorage, ...props }: Answ
 		onChange: (body, fieldName) => answers.setText(fieldName, getPlainText(body)),
 		onFlush: () => autosave.flush(),
 	});
+	useImperativeHandle(editorRef, () => editor, [editor]);
 	const previousField = useFieldQuery(reader, field, (page) => page.findAdjacentField(field, -1));
 	const nextField = useFieldQuery(reader, field, (page) => page.findAdjacentField(field, 1));
 	useEffect(() => playback.reading.stop(), [playback]);

@@ -1,45 +1,43 @@
-import { type ReactElement, type ReactNode, useState, useSyncExternalStore } from "react";
+import { type ReactElement, type ReactNode, type Ref, useState } from "react";
 import { StyleSheet, View } from "react-native";
+import type { EditorController } from "@/features/editor/services/EditorController";
 import { ChoiceSheet } from "@/features/reader/components/ChoiceSheet";
 import type { ReaderSession } from "@/features/reader/hooks/useReaderSession";
 import type { BarChoiceStorage } from "@/features/vocabulary/hooks/useBarDock";
 import type { RecordWritingEvent } from "@/shared/events/useWritingEventRecorder";
 import { AnswerEditor } from "./AnswerEditor";
 import { styles } from "./reader.styles";
+import { useOpenField } from "./useOpenField";
 
 interface AnswerLayerProps {
 	reader: ReaderSession | null;
 	/** Receives the answers' writing events instead of the PDF's own Document. */
 	recordEvent?: RecordWritingEvent;
+	/** Holds the editor of the open field. */
+	editorRef?: Ref<EditorController>;
 	/** The screen that shows the PDF. It stays mounted below the editor. */
 	children: ReactNode;
 }
 
-const subscribeToNothing = () => () => undefined;
-
 /** Covers a screen with the editor of the open field. */
-export function AnswerLayer({ reader, recordEvent, children }: AnswerLayerProps): ReactElement {
-	const store = reader?.canAnswer ? reader.answers.openFieldStore : undefined;
-	const field = useSyncExternalStore(
-		store?.subscribe ?? subscribeToNothing,
-		() => store?.getState().field ?? null,
-	);
+export function AnswerLayer({ reader, recordEvent, editorRef, children }: AnswerLayerProps): ReactElement {
+	const { field, isWriting } = useOpenField(reader);
 	// The bar chosen for one answer stays chosen for the next.
 	const [barChoice, setBarChoice] = useState<BarChoiceStorage["initialChoice"]>({
 		vocabBarId: null,
 		vocabTabId: null,
 	});
-	const isWriting = field !== null && field.kind !== "dropdown";
 	return (
 		<View style={styles.fill}>
 			<View aria-hidden={isWriting} collapsable={false} style={styles.fill}>
 				{children}
 			</View>
-			{reader && isWriting && (
+			{reader && field && isWriting && (
 				<View style={StyleSheet.absoluteFill}>
 					<AnswerEditor
 						reader={reader}
 						field={field}
+						editorRef={editorRef}
 						recordEvent={recordEvent}
 						barChoiceStorage={{ initialChoice: barChoice, saveChoice: setBarChoice }}
 					/>

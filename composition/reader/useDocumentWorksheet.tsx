@@ -1,7 +1,8 @@
 import { useIsFocused } from "@react-navigation/native";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, type RefObject, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { DocumentSession } from "@/features/editor/hooks/useDocumentSession";
+import type { EditorController } from "@/features/editor/services/EditorController";
 import { ReaderMenu } from "@/features/reader/components/ReaderMenu";
 import { WorksheetPicker } from "@/features/reader/components/WorksheetPicker";
 import { WorksheetSplit } from "@/features/reader/components/WorksheetSplit";
@@ -13,8 +14,10 @@ import { useAllowedTools } from "@/shared/tools/AllowedToolsContext";
 import type { MenuAction } from "@/ui/molecules/MenuSheet";
 import { ToolbarButton } from "@/ui/molecules/ToolbarButton";
 
-interface DocumentWorksheet {
+export interface DocumentWorksheet {
 	reader: ReaderSession | null;
+	/** Holds the editor of the open answer. */
+	answerEditorRef: RefObject<EditorController | null>;
 	/** Set for an exam's document, which also receives the events of the paper's answers. */
 	recordAnswerEvent: RecordWritingEvent | undefined;
 	/** The worksheet covers the writer's page, so the writing tools do not apply. */
@@ -28,6 +31,7 @@ export function useDocumentWorksheet(session: DocumentSession): DocumentWorkshee
 	const { t } = useTranslation("reader");
 	const { details, editor, isReadOnly } = session;
 	const reader = useReaderSession(details.worksheetId, isReadOnly);
+	const answerEditorRef = useRef<EditorController>(null);
 	const canChange = useAllowedTools().isUnrestricted && !isReadOnly;
 	const [layout, setLayout] = useState<"closed" | "split" | "fullScreen">("split");
 	const [openSheet, setOpenSheet] = useState<"picker" | "menu" | null>(null);
@@ -66,6 +70,7 @@ export function useDocumentWorksheet(session: DocumentSession): DocumentWorkshee
 	];
 	return {
 		reader,
+		answerEditorRef,
 		recordAnswerEvent: details.examSessionId ? session.recordEvent : undefined,
 		isFullScreen,
 		toolbarButton:

@@ -1,7 +1,8 @@
-import { and, count, eq, ne, type SQL, sql } from "drizzle-orm";
+import { and, count, eq, isNull, ne, type SQL, sql } from "drizzle-orm";
 import type { AppDatabase } from "../database";
 import { notifyDataChange } from "../dataChanges";
 import { documents } from "../schema/documents";
+import { examSessions } from "../schema/examSessions";
 import { vocabBars, vocabTabs } from "../schema/vocabBars";
 import { type Worksheet, worksheets } from "../schema/worksheets";
 import { cells, workspaces } from "../schema/workspaces";
@@ -86,6 +87,7 @@ export function listItems(database: AppDatabase, profileId: string, query = ""):
 			),
 		)
 		.all();
+	// An exam's copy of its paper is part of the script, and not an item of its own.
 	const worksheetItems = database
 		.select({
 			type: sql<"worksheet">`'worksheet'`,
@@ -96,7 +98,10 @@ export function listItems(database: AppDatabase, profileId: string, query = ""):
 			pageCount: worksheets.pageCount,
 		})
 		.from(worksheets)
-		.where(and(eq(worksheets.profileId, profileId), matchQuery(sql`${worksheets.title}`)))
+		.leftJoin(examSessions, eq(examSessions.worksheetId, worksheets.id))
+		.where(
+			and(eq(worksheets.profileId, profileId), isNull(examSessions.id), matchQuery(sql`${worksheets.title}`)),
+		)
 		.all();
 
 	return [...documentItems, ...workspaceItems, ...barItems, ...worksheetItems].sort(

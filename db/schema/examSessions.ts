@@ -22,6 +22,8 @@ export interface CandidateDetails {
 export interface ExamExit {
 	leftAt: number;
 	returnedAt: number | null;
+	/** True when the app crashed or was closed during this period. */
+	isRestart: boolean;
 }
 
 export const examSessions = sqliteTable("examSessions", {

@@ -1,4 +1,5 @@
 import type { PlatformServices } from "@/platform/PlatformServices";
+import { recordOutput } from "./outputLog";
 import { previewOptions } from "./previewOptions";
 import { assetReader } from "./services/assetReader";
 import { audioPlayer } from "./services/audioPlayer";
@@ -10,6 +11,7 @@ import { haptics, systemSettings } from "./services/deviceFeedback";
 import { fileExporter } from "./services/fileExporter";
 import { filePicker } from "./services/filePicker";
 import { fileStore } from "./services/fileStore";
+import { foregroundObserver } from "./services/foregroundObserver";
 import { IframeEditorHost } from "./services/IframeEditorHost";
 import { imagePicker } from "./services/imagePicker";
 import { incomingLinks } from "./services/incomingLinks";
@@ -28,6 +30,7 @@ export async function createPreviewServices(): Promise<PlatformServices> {
 		apiUrl: previewOptions.apiUrl,
 		regionCode: new Intl.Locale(navigator.language).region ?? null,
 		createId: () => crypto.randomUUID(),
+		setKeepAwake: (isEnabled) => recordOutput("keepAwake", isEnabled),
 		assetReader,
 		audioPlayer,
 		audioRecorder,
@@ -38,6 +41,7 @@ export async function createPreviewServices(): Promise<PlatformServices> {
 		fileExporter,
 		filePicker,
 		fileStore,
+		foreground: foregroundObserver,
 		haptics,
 		imagePicker,
 		inAppBrowser,

@@ -14,6 +14,7 @@ import { openDatabase } from "./database";
 import { fileExporter } from "./fileExporter";
 import { filePicker } from "./filePicker";
 import { fileStore } from "./fileStore";
+import { foregroundObserver } from "./foregroundObserver";
 import { haptics } from "./haptics";
 import { imagePicker } from "./imagePicker";
 import { inAppBrowser } from "./inAppBrowser";
@@ -26,6 +27,7 @@ import { printer } from "./printer";
 import { createSpeechRecognizer } from "./speechRecognizer";
 import { createSpeechSynthesizer } from "./speechSynthesizer";
 import { systemSettings } from "./systemSettings";
+import { setWakeLock } from "./wakeLock";
 
 // TenTap evaluates Tiptap and ProseMirror when it is imported, so it loads with the first editor.
 const EditorHost = lazy(async () => ({ default: (await import("./TenTapEditorHost")).TenTapEditorHost }));
@@ -39,6 +41,7 @@ export function createNativeServices(): PlatformServices {
 		}),
 		regionCode: getLocales()[0].regionCode,
 		createId: randomUUID,
+		setKeepAwake: (isEnabled) => setWakeLock("app", isEnabled),
 		assetReader,
 		audioPlayer,
 		audioRecorder,
@@ -49,6 +52,7 @@ export function createNativeServices(): PlatformServices {
 		fileExporter,
 		filePicker,
 		fileStore,
+		foreground: foregroundObserver,
 		haptics,
 		imagePicker,
 		inAppBrowser,

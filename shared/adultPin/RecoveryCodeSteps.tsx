@@ -9,6 +9,9 @@ import { TILE_COLOURS } from "@/ui/tokens/colours";
 import { useAdultGate } from "./useAdultGate";
 import { useLockoutMessage } from "./useLockoutMessage";
 
+// The field can be reached during an exam, so it must not be able to show pasted notes.
+const MAX_CODE_INPUT_LENGTH = 20;
+
 export function EnterRecoveryCodeStep({ onVerified }: { onVerified(): void }): ReactElement {
 	const { t } = useTranslation("adult");
 	const { pinService } = useAdultGate();
@@ -38,6 +41,8 @@ export function EnterRecoveryCodeStep({ onVerified }: { onVerified(): void }): R
 				error={lockoutMessage ?? (code === rejectedCode ? t("recovery.wrong") : undefined)}
 				autoCapitalize="characters"
 				autoComplete="off"
+				contextMenuHidden
+				maxLength={MAX_CODE_INPUT_LENGTH}
 				autoCorrect={false}
 				returnKeyType="go"
 			/>

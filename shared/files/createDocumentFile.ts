@@ -10,7 +10,8 @@ import type { FileFormat } from "./fileFormats";
 
 export type OutputServices = Pick<PlatformServices, "database" | "fileStore" | "printer" | "regionCode">;
 
-interface DocumentFileOptions extends Pick<OutputDocument, "coverSheet" | "headerText" | "isDoubleSpaced"> {
+interface DocumentFileOptions
+	extends Pick<OutputDocument, "coverSheet" | "headerText" | "isDoubleSpaced" | "appendixPdf"> {
 	format: FileFormat;
 	task?: Task;
 }

@@ -26,6 +26,9 @@ export type RootRoutes = {
 	Learners: undefined;
 	/** `documentId` is null for a PDF that has no answers yet. */
 	Analytics: { documentId: string | null };
+	/** `worksheetId` is preselected as the exam paper. */
+	ExamSetup: { worksheetId: string | null };
+	Exam: undefined;
 };
 
 export type ScreenProps<Name extends keyof RootRoutes> = NativeStackScreenProps<RootRoutes, Name>;

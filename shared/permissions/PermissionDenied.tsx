@@ -5,6 +5,7 @@ import { Button } from "@/ui/atoms/Button";
 import type { IconName } from "@/ui/atoms/Icon";
 import { EmptyState } from "@/ui/molecules/EmptyState";
 import { TILE_COLOURS } from "@/ui/tokens/colours";
+import { useAllowedTools } from "../tools/AllowedToolsContext";
 
 interface PermissionDeniedProps {
 	icon: IconName;
@@ -14,13 +15,20 @@ interface PermissionDeniedProps {
 	onRetry(): void;
 }
 
-/** Explains a denied permission and links to the system settings. */
+/** Explains a denied permission and links to the system settings, except during an exam. */
 export function PermissionDenied({ icon, title, message, onRetry }: PermissionDeniedProps): ReactElement {
 	const { t } = useTranslation("common");
 	const { systemSettings } = usePlatform();
+	const { isUnrestricted } = useAllowedTools();
 	return (
 		<EmptyState image={icon} tileColour={TILE_COLOURS.pink} title={title} message={message}>
-			<Button icon="open-in-new" label={t("openSettings")} onPress={() => systemSettings.openAppSettings()} />
+			{isUnrestricted && (
+				<Button
+					icon="open-in-new"
+					label={t("openSettings")}
+					onPress={() => systemSettings.openAppSettings()}
+				/>
+			)}
 			<Button variant="secondary" label={t("retry")} onPress={onRetry} />
 		</EmptyState>
 	);

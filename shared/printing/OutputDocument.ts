@@ -14,6 +14,8 @@ export interface OutputDocument {
 	/** Repeated at the top of every page, in any script. Three lines fit. */
 	headerText?: string;
 	isDoubleSpaced?: boolean;
+	/** Pages that follow `body`, with the same header and page numbers. Only a PDF includes them. */
+	appendixPdf?: Uint8Array;
 }
 
 /** The look that every output format shares. Lengths are in points. */

@@ -23,5 +23,5 @@ export async function createDocumentPdf(
 	await yieldProgress(task, 0.7);
 	// The inline require keeps pdf-lib from being evaluated at start-up.
 	const { stampPages }: typeof import("./stampPages") = require("./stampPages");
-	return stampPages(bodyPdf, headerPdf);
+	return stampPages(bodyPdf, headerPdf, output.appendixPdf);
 }

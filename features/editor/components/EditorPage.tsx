@@ -4,6 +4,7 @@ import { useWindowDimensions, View } from "react-native";
 import { useStore } from "zustand";
 import { usePlatform } from "@/platform/PlatformContext";
 import { useSettings } from "@/shared/settings/useSettings";
+import { useAllowedTools } from "@/shared/tools/AllowedToolsContext";
 import { EmptyState } from "@/ui/molecules/EmptyState";
 import { TILE_COLOURS } from "@/ui/tokens/colours";
 import { WIDE_LAYOUT_MIN_WIDTH } from "@/ui/tokens/layout";
@@ -15,13 +16,19 @@ export function EditorPage({ editor }: { editor: EditorController }): ReactEleme
 	const { t } = useTranslation("editor");
 	const styles = useStyles();
 	const { EditorHost } = usePlatform();
+	const { isUnrestricted } = useAllowedTools();
 	const isWide = useWindowDimensions().width >= WIDE_LAYOUT_MIN_WIDTH;
 	const backgroundColor = useSettings((settings) => settings.bgColour);
 	const hasFailed = useStore(editor.store, (state) => state.status === "failed");
 	return (
 		<View style={[styles.page, styles.topCorners, isWide && styles.bottomCorners, { backgroundColor }]}>
 			<Suspense>
-				<EditorHost ref={editor.hostRef} autoFocus={editor.autoFocus} onMessage={editor.receiveMessage} />
+				<EditorHost
+					ref={editor.hostRef}
+					autoFocus={editor.autoFocus}
+					isMenuRestricted={!isUnrestricted}
+					onMessage={editor.receiveMessage}
+				/>
 			</Suspense>
 			{hasFailed && (
 				<View style={styles.failure}>

@@ -19,14 +19,21 @@ export type FileAction = (typeof TILES)[number]["action"];
 // Above this system font scale, the tiles take two rows so that their labels do not break inside a word.
 const MAX_SINGLE_ROW_FONT_SCALE = 1.3;
 
-export function FileActionTiles({ onPress }: { onPress(action: FileAction): void }): ReactElement | null {
+interface FileActionTilesProps {
+	/** Omits Save. */
+	isReadOnly?: boolean;
+	onPress(action: FileAction): void;
+}
+
+export function FileActionTiles({ isReadOnly, onPress }: FileActionTilesProps): ReactElement | null {
 	const { t } = useTranslation("files");
 	const styles = useStyles();
 	const hasTwoRows = useWindowDimensions().fontScale > MAX_SINGLE_ROW_FONT_SCALE;
 	if (!useAllowedTools().isUnrestricted) return null;
+	const tiles = TILES.filter(({ action }) => !isReadOnly || action !== "save");
 	return (
 		<View style={styles.tiles}>
-			{TILES.map(({ action, icon }) => (
+			{tiles.map(({ action, icon }) => (
 				<Touchable
 					key={action}
 					aria-label={t(`actions.${action}`)}

@@ -21,7 +21,7 @@ interface OpenDocument {
 	getLatestDocument(): Promise<Document>;
 }
 
-interface DocumentFileActions {
+export interface DocumentFileActions {
 	runFileAction(action: FileAction): Promise<void>;
 	/** Render it outside the menu, which closes first. */
 	formatSheet: ReactElement;

@@ -57,7 +57,8 @@ export function ReaderMenu({ reader, isVisible, onClose, actions }: ReaderMenuPr
 		label: t(`export.${method}`),
 		onPress: () => exportWorksheet(method),
 	}));
-	const allActions = reader.worksheet.format === "pdf" ? [...exportActions, ...actions] : actions;
+	// An ended exam's paper is exported only as part of its script.
+	const allActions = reader.canAnswer ? [...exportActions, ...actions] : actions;
 	return (
 		<MenuSheet
 			isVisible={isVisible}

@@ -8,6 +8,8 @@ import { Sheet } from "@/ui/molecules/Sheet";
 import { useWorksheetItems } from "../hooks/useWorksheet";
 
 interface WorksheetPickerProps {
+	title?: string;
+	message?: string;
 	isVisible: boolean;
 	onClose(): void;
 	onSelect(worksheetId: string): void;
@@ -30,7 +32,13 @@ function WorksheetList({ onSelect }: Pick<WorksheetPickerProps, "onSelect">): Re
 }
 
 /** Chooses a file from the Library, or opens a new one. */
-export function WorksheetPicker({ isVisible, onClose, onSelect }: WorksheetPickerProps): ReactElement {
+export function WorksheetPicker({
+	title,
+	message,
+	isVisible,
+	onClose,
+	onSelect,
+}: WorksheetPickerProps): ReactElement {
 	const { t } = useTranslation("reader");
 	const { pickWorksheet } = useFileImport();
 
@@ -46,8 +54,8 @@ export function WorksheetPicker({ isVisible, onClose, onSelect }: WorksheetPicke
 	}
 
 	return (
-		<Sheet isVisible={isVisible} title={t("picker.title")} onClose={onClose}>
-			<AppText tone="textSecondary">{t("picker.message")}</AppText>
+		<Sheet isVisible={isVisible} title={title ?? t("picker.title")} onClose={onClose}>
+			<AppText tone="textSecondary">{message ?? t("picker.message")}</AppText>
 			<Button icon="folder-open-outline" label={t("picker.openFile")} onPress={openFile} />
 			<WorksheetList onSelect={selectWorksheet} />
 		</Sheet>

@@ -20,8 +20,9 @@ import {
 	pdfDocEncodingDecode,
 } from "@cantoo/pdf-lib";
 import { OFF_VALUE } from "@/shared/pdf/messages";
+import { getQuarterTurns } from "@/shared/pdf/pageGeometry";
 import { type AnswerWriter, FONT_KEY } from "./AnswerWriter";
-import { type Frame, getQuarterTurns, getUprightSize, registerAppearance } from "./frames";
+import { type Frame, getUprightSize, registerAppearance } from "./frames";
 
 // In points. Some forms have fields too low for any legible text.
 const MIN_TEXT_HEIGHT = 12;

@@ -1,35 +1,16 @@
 import type { PDFContext, PDFOperator, PDFPage, PDFRef } from "@cantoo/pdf-lib";
 import type { BoxFrame } from "@/shared/pdf/answers";
+import { getQuarterTurns, getVisibleArea, type Rectangle } from "@/shared/pdf/pageGeometry";
 import type { Size } from "./textLayout";
-
-/** In PDF user space, from the bottom left corner of the unrotated page. */
-export interface Rectangle extends Size {
-	x: number;
-	y: number;
-}
 
 /** A rectangle with the clockwise quarter turns at which its page is displayed. */
 export interface Frame extends Rectangle {
 	quarterTurns: number;
 }
 
-export function getQuarterTurns(page: PDFPage): number {
-	return (((page.getRotation().angle / 90) % 4) + 4) % 4;
-}
-
 /** The size that a reader sees. */
 export function getUprightSize({ width, height, quarterTurns }: Frame): Size {
 	return quarterTurns % 2 === 0 ? { width, height } : { width: height, height: width };
-}
-
-/** Viewers display the intersection of the crop box and the media box. */
-function getVisibleArea(page: PDFPage): Rectangle {
-	const boxes = [page.getCropBox(), page.getMediaBox()];
-	const x = Math.max(...boxes.map((box) => Math.min(box.x, box.x + box.width)));
-	const y = Math.max(...boxes.map((box) => Math.min(box.y, box.y + box.height)));
-	const right = Math.min(...boxes.map((box) => Math.max(box.x, box.x + box.width)));
-	const top = Math.min(...boxes.map((box) => Math.max(box.y, box.y + box.height)));
-	return { x, y, width: right - x, height: top - y };
 }
 
 /** Converts fractions of the displayed page to PDF user space. */
