@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from "react";
+import { type ReactElement, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
 import { DictateButton } from "@/features/dictation/components/DictateButton";
@@ -60,17 +60,18 @@ export function WritingArea({
 	const readBack = useReadBack(editor, recordEvent);
 	const dictation = useDictation(editor);
 	const barDock = useBarDock({ editor, isEnabled: tools.vocab, storage: barChoiceStorage });
+	const [isCorrecting, setIsCorrecting] = useState(false);
 	const wordToolProps = { editor, recordEvent, barEntries: barDock.selection.entries };
 	// A phone has room for the text and either the predictor or the bar.
 	const isPredictorDisplaced = barDock.isVisible && !isWide;
-	const hasPredictor = tools.prediction && !isPredictorHidden && !isPredictorDisplaced;
+	const hasPredictor = tools.prediction && !isPredictorHidden && !isPredictorDisplaced && !isCorrecting;
 
 	const page = (
 		<View style={styles.page}>
 			<EditorPage editor={editor} />
 			<ToolErrorBoundary editor={editor}>
 				{hasPredictor && <EditorPredictor {...wordToolProps} />}
-				{tools.spell && <SpellingSupport {...wordToolProps} />}
+				{tools.spell && <SpellingSupport {...wordToolProps} onSheetToggle={setIsCorrecting} />}
 			</ToolErrorBoundary>
 		</View>
 	);

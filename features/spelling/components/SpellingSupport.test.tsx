@@ -31,7 +31,12 @@ async function renderSpelling(restrictions) {
 	const allowedTools = { ...getAllowedTools(null), ...restrictions };
 	await renderScreen(services, () => (
 		<AllowedToolsContext value={allowedTools}>
-			<SpellingSupport editor={editor} barEntries={BAR_ENTRIES} recordEvent={jest.fn()} />
+			<SpellingSupport
+				editor={editor}
+				barEntries={BAR_ENTRIES}
+				recordEvent={jest.fn()}
+				onSheetToggle={jest.fn()}
+			/>
 		</AllowedToolsContext>
 	));
 	await waitFor(() => expect(commands).toMatchObject([{ type: "setSpellingEnabled", isEnabled: true }]));

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useEffect } from "react";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import type { RecordWritingEvent } from "@/shared/events/useWritingEventRecorder";
@@ -14,16 +14,28 @@ interface SpellingSupportProps {
 	/** The open vocabulary bar's entries. Must keep its identity until they change. */
 	barEntries?: readonly string[];
 	recordEvent: RecordWritingEvent;
+	/** Must keep its identity between renders. */
+	onSheetToggle(isOpen: boolean): void;
 }
 
 /** Underlines and corrects the editor's text while mounted. Its parent must be the view that holds the page. */
-export function SpellingSupport({ editor, barEntries, recordEvent }: SpellingSupportProps): ReactElement {
+export function SpellingSupport({
+	editor,
+	barEntries,
+	recordEvent,
+	onSheetToggle,
+}: SpellingSupportProps): ReactElement {
 	const { bridge } = editor;
 	const isEditorLoaded = useStore(editor.store, ({ status }) => status === "loaded");
 	const checker = useSpellChecker(barEntries, isEditorLoaded);
 	const { word, isWordSelected, ignoreWord } = useSpellingSession(editor, checker);
 	const { pageRef, measurePage, maxHeight } = useSheetPlacement(editor, isWordSelected);
 	const { addWord } = useUserWordActions();
+	useEffect(() => {
+		if (!isWordSelected) return;
+		onSheetToggle(true);
+		return () => onSheetToggle(false);
+	}, [isWordSelected, onSheetToggle]);
 
 	async function addSelectedWord(text: string): Promise<void> {
 		if (await addWord(text.replace(/['’]s$/i, ""))) bridge.send({ type: "acceptSelectedWord" });
