@@ -13,6 +13,7 @@ import { SpellingSupport } from "@/features/spelling/components/SpellingSupport"
 import { VocabBarPanel } from "@/features/vocabulary/components/panel/VocabBarPanel";
 import { WordsButton } from "@/features/vocabulary/components/panel/WordsButton";
 import { type BarChoiceStorage, useBarDock } from "@/features/vocabulary/hooks/useBarDock";
+import { useWindowShape } from "@/features/vocabulary/hooks/useWindowShape";
 import type { RecordWritingEvent } from "@/shared/events/useWritingEventRecorder";
 import { useAllowedTools } from "@/shared/tools/AllowedToolsContext";
 import { Toolbar } from "@/ui/molecules/Toolbar";
@@ -56,6 +57,7 @@ export function WritingArea({
 	const { t } = useTranslation("editor");
 	const allowedTools = useAllowedTools();
 	const tools = isReadOnly ? { ...allowedTools, ...NO_EDITING_TOOLS } : allowedTools;
+	const windowShape = useWindowShape();
 	const isWide = useWindowDimensions().width >= WIDE_LAYOUT_MIN_WIDTH;
 	const readBack = useReadBack(editor, recordEvent);
 	const dictation = useDictation(editor);
@@ -63,7 +65,7 @@ export function WritingArea({
 	const [isCorrecting, setIsCorrecting] = useState(false);
 	const wordToolProps = { editor, recordEvent, barEntries: barDock.selection.entries };
 	// A phone has room for the text and either the predictor or the bar.
-	const isPredictorDisplaced = barDock.isVisible && !isWide;
+	const isPredictorDisplaced = barDock.isVisible && windowShape !== "wide";
 	const hasPredictor = tools.prediction && !isPredictorHidden && !isPredictorDisplaced && !isCorrecting;
 
 	const page = (
