@@ -26,7 +26,15 @@ export async function renderRegion(
 	canvas.height = height * scale * (bottom - top);
 	const task = page.render({ canvas, viewport: page.getViewport({ scale, offsetY: -top * height * scale }) });
 	signal?.addEventListener("abort", () => task.cancel());
-	// cleanup frees the page's decoded images.
-	await task.promise.finally(() => page.cleanup());
-	return canvas;
+	try {
+		await task.promise;
+		return canvas;
+	} catch (error) {
+		// Frees the pixels of a cancelled drawing without waiting for garbage collection.
+		canvas.width = 0;
+		throw error;
+	} finally {
+		// Frees the page's decoded images.
+		page.cleanup();
+	}
 }
