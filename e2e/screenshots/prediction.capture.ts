@@ -34,6 +34,7 @@ test("predictor", async ({ app, page }) => {
 	await captureScreen(page, "predictor-moved");
 
 	await app.tapButtons("Move predictor");
+	await expect(app.getButton("Down")).toBeVisible();
 	await captureScreen(page, "predictor-move-buttons");
 
 	await editor.typeText(" and env");
@@ -69,6 +70,7 @@ test.describe("without the keyboard", () => {
 		await captureScreen(page, "predictor-narrow");
 
 		await app.tapButtons("Resize predictor");
+		await expect(app.getButton("Wider")).toBeVisible();
 		await captureScreen(page, "predictor-resize-buttons");
 	});
 });

@@ -1,14 +1,13 @@
-import { type PropsWithChildren, type ReactElement, useMemo } from "react";
-import { type StyleProp, View, type ViewStyle } from "react-native";
+import { type PropsWithChildren, type ReactElement, useMemo, useRef } from "react";
+import { type GestureResponderEvent, type StyleProp, View, type ViewStyle } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
-import { useSharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 import { Touchable } from "@/ui/atoms/Touchable";
 import type { PanelFrame } from "../hooks/usePanelFrame";
 import type { moveFrame } from "../model/panelFrame";
 import { styles } from "./FrameHandle.styles";
 
-const DRAG_THRESHOLD = 4;
+const DRAG_THRESHOLD = 8;
 
 interface FrameHandleProps {
 	label: string;
@@ -30,30 +29,39 @@ export function FrameHandle({
 	style,
 	children,
 }: PropsWithChildren<FrameHandleProps>): ReactElement {
-	const wasDragged = useSharedValue(false);
+	const pressStartRef = useRef<{ pageX: number; pageY: number }>(null);
 	const panGesture = useMemo(
 		() =>
 			Gesture.Pan()
 				.minDistance(DRAG_THRESHOLD)
-				.onBegin(() => wasDragged.set(false))
-				.onStart(() => wasDragged.set(true))
 				.onUpdate((event) =>
 					liveFrame.set(transformFrame(frame, event.translationX, event.translationY, area)),
 				)
 				.onEnd(() => scheduleOnRN(saveFrame, liveFrame.get())),
-		[area, frame, liveFrame, saveFrame, transformFrame, wasDragged],
+		[area, frame, liveFrame, saveFrame, transformFrame],
 	);
 
 	/** The handle moves with the pointer, so the release that ends a drag can also arrive as a press. */
-	function handlePress(): void {
-		if (wasDragged.get()) wasDragged.set(false);
-		else onPress();
+	function handlePress({ nativeEvent: end }: GestureResponderEvent): void {
+		const start = pressStartRef.current ?? end;
+		const isDrag = Math.hypot(end.pageX - start.pageX, end.pageY - start.pageY) > DRAG_THRESHOLD;
+		if (!isDrag) onPress();
+	}
+
+	function handlePressIn({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): void {
+		pressStartRef.current = { pageX, pageY };
 	}
 
 	return (
 		<GestureDetector gesture={panGesture}>
 			<View collapsable={false} style={style}>
-				<Touchable aria-label={label} aria-expanded={isExpanded} onPress={handlePress} style={styles.button}>
+				<Touchable
+					aria-label={label}
+					aria-expanded={isExpanded}
+					onPressIn={handlePressIn}
+					onPress={handlePress}
+					style={styles.button}
+				>
 					{children}
 				</Touchable>
 			</View>

@@ -25,7 +25,9 @@ async function renderPanel(services, isTargetReady = true) {
 
 async function pressButtons(...names) {
 	for (const name of names)
-		await fireEventAsync.press(await screen.findByRole("button", { name }, { timeout: 10_000 }));
+		await fireEventAsync.press(await screen.findByRole("button", { name }, { timeout: 10_000 }), {
+			nativeEvent: {},
+		});
 }
 
 describe("PredictorPanel", () => {
