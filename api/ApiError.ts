@@ -12,3 +12,8 @@ export class ApiError extends Error {
 		this.code = code;
 	}
 }
+
+/** Returns null for an error that no request caused. */
+export function getApiErrorCode(error: unknown): ApiErrorCode | null {
+	return error instanceof ApiError ? error.code : null;
+}

@@ -4,6 +4,7 @@ import { useFonts } from "expo-font";
 import { hide as hideSplashScreen } from "expo-splash-screen";
 import { type ReactElement, useEffect } from "react";
 import { ErrorBoundary } from "react-error-boundary";
+import { BackupProvider } from "@/features/account/components/BackupProvider";
 import { FilesHost } from "@/features/files/components/FilesHost";
 import type { PlatformServices } from "@/platform/PlatformServices";
 import { FONT_ASSETS } from "@/shared/fonts/fonts";
@@ -25,7 +26,9 @@ export function App({ services }: { services: PlatformServices }): ReactElement 
 		<DeviceProviders services={services}>
 			<ErrorBoundary FallbackComponent={CrashScreen}>
 				<SessionProviders>
-					<RootNavigator />
+					<BackupProvider>
+						<RootNavigator />
+					</BackupProvider>
 					<FilesHost />
 				</SessionProviders>
 			</ErrorBoundary>

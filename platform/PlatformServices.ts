@@ -19,6 +19,7 @@ import type { LinkSharer } from "./LinkSharer";
 import type { NetworkObserver } from "./NetworkObserver";
 import type { PdfHost } from "./PdfHost";
 import type { Printer } from "./Printer";
+import type { SecureStore } from "./SecureStore";
 import type { SpeechRecognizer } from "./SpeechRecognizer";
 import type { SpeechSynthesizer } from "./SpeechSynthesizer";
 import type { SystemSettings } from "./SystemSettings";
@@ -54,6 +55,7 @@ export interface PlatformServices {
 	network: NetworkObserver;
 	PdfHost: PdfHost;
 	printer: Printer;
+	secureStore: SecureStore;
 	speechRecognizer: SpeechRecognizer;
 	speechSynthesizer: SpeechSynthesizer;
 	systemSettings: SystemSettings;

@@ -5,6 +5,7 @@ import { prepareDatabase } from "@/db/database";
 import { insertProfile } from "@/db/repositories/profiles";
 import { FakeFileStore } from "./fakes/FakeFileStore";
 import { FakeKeyValueStore } from "./fakes/FakeKeyValueStore";
+import { FakeSecureStore } from "./fakes/FakeSecureStore";
 
 export const PROFILE_ID = "profile-1";
 
@@ -25,5 +26,6 @@ export async function createFakeStorage() {
 		createId: () => randomUUID(),
 		fileStore: new FakeFileStore(),
 		keyValueStore: new FakeKeyValueStore(),
+		secureStore: new FakeSecureStore(),
 	};
 }

@@ -1,6 +1,9 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactElement } from "react";
 import { useReducedMotion } from "react-native-reanimated";
+import { BackupScreen } from "@/features/account/screens/BackupScreen";
+import { SignInCodeScreen } from "@/features/account/screens/SignInCodeScreen";
+import { SignInEmailScreen } from "@/features/account/screens/SignInEmailScreen";
 import { AdultPinScreen } from "@/features/adult/screens/AdultPinScreen";
 import { LearnersScreen } from "@/features/adult/screens/LearnersScreen";
 import { AnalyticsScreen } from "@/features/analytics/screens/AnalyticsScreen";
@@ -46,6 +49,9 @@ export function RootNavigator(): ReactElement {
 					<Stack.Screen name="About" component={AboutScreen} />
 					<Stack.Screen name="AdultPin" component={AdultPinScreen} />
 					<Stack.Screen name="Learners" component={LearnersScreen} />
+					<Stack.Screen name="Backup" component={BackupScreen} />
+					<Stack.Screen name="SignInEmail" component={SignInEmailScreen} />
+					<Stack.Screen name="SignInCode" component={SignInCodeScreen} />
 					<Stack.Screen name="Analytics" component={AnalyticsScreen} />
 					<Stack.Screen name="ExamSetup" component={ExamSetupRoute} />
 				</Stack.Group>

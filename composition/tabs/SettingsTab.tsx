@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { BackupRow } from "@/features/account/components/BackupRow";
 import { AdultPinRow } from "@/features/adult/components/AdultPinRow";
 import { LearnersButton } from "@/features/adult/components/LearnersButton";
 import { SettingsLock } from "@/features/adult/components/SettingsLock";
@@ -10,6 +11,7 @@ export function SettingsTab(): ReactElement {
 		<SettingsLock>
 			<SettingsScreen languageRow={<MyWordsRow />} headerAccessory={<LearnersButton />}>
 				<AdultPinRow />
+				<BackupRow />
 			</SettingsScreen>
 		</SettingsLock>
 	);

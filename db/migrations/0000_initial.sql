@@ -1,3 +1,28 @@
+CREATE TABLE `backupAccounts` (
+	`profileId` text PRIMARY KEY NOT NULL,
+	`email` text NOT NULL,
+	`sessionState` text NOT NULL,
+	`isEnabled` integer DEFAULT false NOT NULL,
+	`needsComparison` integer NOT NULL,
+	`restoreState` text,
+	`lastBackupAt` integer,
+	`reportedProblem` text,
+	FOREIGN KEY (`profileId`) REFERENCES `profiles`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `backupQueue` (
+	`itemId` text NOT NULL,
+	`profileId` text NOT NULL,
+	`kind` text NOT NULL,
+	`revision` integer DEFAULT 1 NOT NULL,
+	`syncedRevision` integer DEFAULT 0 NOT NULL,
+	`etag` text,
+	`sentEtag` text,
+	`syncedText` text,
+	PRIMARY KEY(`itemId`, `profileId`),
+	FOREIGN KEY (`profileId`) REFERENCES `backupAccounts`(`profileId`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `documents` (
 	`id` text PRIMARY KEY NOT NULL,
 	`profileId` text NOT NULL,

@@ -15,24 +15,36 @@ export interface RichTextNode {
 	text?: string;
 }
 
-export type RichTextNodeType =
-	| "doc"
-	| "paragraph"
-	| "heading"
-	| "bulletList"
-	| "orderedList"
-	| "listItem"
-	| "table"
-	| "tableRow"
-	| "tableCell"
-	| "tableHeader"
-	| "text"
-	| "hardBreak"
-	| "picture"
-	| "voiceNote";
+export const RICH_TEXT_NODE_TYPES = [
+	"doc",
+	"paragraph",
+	"heading",
+	"bulletList",
+	"orderedList",
+	"listItem",
+	"table",
+	"tableRow",
+	"tableCell",
+	"tableHeader",
+	"text",
+	"hardBreak",
+	"picture",
+	"voiceNote",
+] as const;
 
-export type RichTextMarkType =
-	"bold" | "italic" | "underline" | "strike" | "highlight" | "superscript" | "subscript";
+export type RichTextNodeType = (typeof RICH_TEXT_NODE_TYPES)[number];
+
+export const RICH_TEXT_MARK_TYPES = [
+	"bold",
+	"italic",
+	"underline",
+	"strike",
+	"highlight",
+	"superscript",
+	"subscript",
+] as const;
+
+export type RichTextMarkType = (typeof RICH_TEXT_MARK_TYPES)[number];
 
 export interface RichTextAttributes {
 	textAlign?: "left" | "center" | "right" | "justify" | null;

@@ -20,6 +20,7 @@ import { keyValueStore } from "./services/keyValueStore";
 import { networkObserver } from "./services/networkObserver";
 import { PreviewPdfHost } from "./services/PreviewPdfHost";
 import { printer } from "./services/printer";
+import { secureStore } from "./services/secureStore";
 import { createSpeechRecognizer } from "./services/speechRecognizer";
 import { createSpeechSynthesizer } from "./services/speechSynthesizer";
 import { inAppBrowser, linkSharer } from "./services/webLinks";
@@ -52,6 +53,7 @@ export async function createPreviewServices(): Promise<PlatformServices> {
 		network: networkObserver,
 		PdfHost: PreviewPdfHost,
 		printer,
+		secureStore,
 		speechRecognizer: createSpeechRecognizer(),
 		speechSynthesizer: createSpeechSynthesizer(),
 		systemSettings,

@@ -24,6 +24,7 @@ import { linkSharer } from "./linkSharer";
 import { NativePdfHost } from "./NativePdfHost";
 import { createNetworkObserver } from "./networkObserver";
 import { printer } from "./printer";
+import { secureStore } from "./secureStore";
 import { createSpeechRecognizer } from "./speechRecognizer";
 import { createSpeechSynthesizer } from "./speechSynthesizer";
 import { systemSettings } from "./systemSettings";
@@ -63,6 +64,7 @@ export function createNativeServices(): PlatformServices {
 		network: createNetworkObserver(),
 		PdfHost: NativePdfHost,
 		printer,
+		secureStore,
 		speechRecognizer: createSpeechRecognizer(),
 		speechSynthesizer: createSpeechSynthesizer(),
 		systemSettings,

@@ -1,4 +1,4 @@
-import { and, eq, type SQL } from "drizzle-orm";
+import { and, eq, type SQL, sql } from "drizzle-orm";
 import { type BackupEntry, type BackupKey, MAX_BACKUP_ACCOUNT_BYTES } from "../../api/contract/backup";
 import { type Database, runTransaction, type Transaction } from "../db/database";
 import { accounts, backupItems } from "../db/schema";
@@ -64,11 +64,11 @@ export class BackupService {
 		this.database = database;
 	}
 
-	async listItems(accountId: string): Promise<BackupEntry[]> {
+	async listItems(accountId: string, idPrefix = ""): Promise<BackupEntry[]> {
 		const rows = await this.database
 			.select(ENTRY_COLUMNS)
 			.from(backupItems)
-			.where(eq(backupItems.accountId, accountId))
+			.where(and(eq(backupItems.accountId, accountId), sql`starts_with(${backupItems.id}, ${idPrefix})`))
 			.orderBy(backupItems.kind, backupItems.id);
 		return rows.map(createEntry);
 	}

@@ -148,6 +148,12 @@ describe("an account with an item of 10 bytes and 10 bytes free", () => {
 });
 
 describe("GET /backup", () => {
+	it("lists only the IDs that start with the prefix", async () => {
+		await putItem("text");
+		await server.putBackupItem(token, "/backup/document/poem", "text");
+		expect(await server.getJson("/backup?prefix=ess", token)).toMatchObject([{ id: "essay" }]);
+	});
+
 	it("lists each item's kind, ID, size, ETag and time", async () => {
 		await putItem("text");
 		expect(await server.getJson("/backup", token)).toEqual([

@@ -12,6 +12,7 @@ import { readBearerToken } from "../auth/bearerToken";
 import type { BackupService } from "./BackupService";
 
 const ITEM_PATH = "/backup/:kind/:id";
+const listQuerySchema = z.object({ prefix: backupKeySchema.shape.id.optional() });
 const bytesSchema = z.custom<Buffer>(Buffer.isBuffer, `must be sent as ${BACKUP_CONTENT_TYPE}`);
 
 interface BackupServices {
@@ -36,7 +37,9 @@ export const backupRoutes: FastifyPluginAsyncZod<BackupServices> = async (app, {
 		request.setDecorator("accountId", account.id);
 	});
 
-	app.get("/backup", (request) => backups.listItems(getAccountId(request)));
+	app.get("/backup", { schema: { querystring: listQuerySchema } }, (request) =>
+		backups.listItems(getAccountId(request), request.query.prefix),
+	);
 
 	app.get(ITEM_PATH, { schema: { params: backupKeySchema } }, async (request, reply) => {
 		const { bytes, etag } = await backups.readItem(getAccountId(request), request.params);

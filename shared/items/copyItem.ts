@@ -5,9 +5,9 @@ import { findVocabBar, saveVocabBar } from "@/db/repositories/vocabBars";
 import { findWorksheet, insertWorksheet } from "@/db/repositories/worksheets";
 import { findWorkspace, saveWorkspace } from "@/db/repositories/workspaces";
 import type { VoiceNote } from "@/db/schema/media";
-import type { RichTextNode } from "@/db/schema/richText";
 import type { PlatformServices } from "@/platform/PlatformServices";
 import { getItemDirectory } from "../data/storagePaths";
+import { mapMediaIds } from "./mapMediaIds";
 
 type StorageServices = Pick<PlatformServices, "database" | "fileStore" | "createId">;
 
@@ -72,12 +72,6 @@ function copyVoiceNotes(copy: ItemCopy): Promise<VoiceNote[]> {
 	);
 }
 
-function mapMediaIds(node: RichTextNode, copy: ItemCopy): RichTextNode {
-	if (node.attrs?.voiceNoteId) return { ...node, attrs: { voiceNoteId: copy.mapId(node.attrs.voiceNoteId) } };
-	if (node.attrs?.pictureId) return { ...node, attrs: { pictureId: copy.mapId(node.attrs.pictureId) } };
-	return node.content ? { ...node, content: node.content.map((child) => mapMediaIds(child, copy)) } : node;
-}
-
 /** A PDF can hold answers, so the copy gets its own. A Word worksheet is read-only, and one learner's documents share it. */
 async function copyAttachedWorksheet(
 	{ services, options }: ItemCopy,
@@ -114,7 +108,7 @@ async function copyDocument(copy: ItemCopy): Promise<void> {
 			vocabTabId,
 			wordCount,
 			plainText,
-			body: mapMediaIds(document.body, copy),
+			body: mapMediaIds(document.body, (mediaId) => copy.mapId(mediaId)),
 		});
 		for (const voiceNote of voiceNotes) insertVoiceNote(transaction, voiceNote);
 		for (const picture of pictures) insertPicture(transaction, picture);

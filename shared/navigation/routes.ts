@@ -24,6 +24,9 @@ export type RootRoutes = {
 	About: undefined;
 	AdultPin: undefined;
 	Learners: undefined;
+	Backup: undefined;
+	SignInEmail: { email?: string };
+	SignInCode: { email: string };
 	/** `documentId` is null for a PDF that has no answers yet. */
 	Analytics: { documentId: string | null };
 	/** `worksheetId` is preselected as the exam paper. */

@@ -1,8 +1,11 @@
 import { deleteProfileRows, insertProfile, listProfiles } from "@/db/repositories/profiles";
 import type { PlatformServices } from "@/platform/PlatformServices";
 import { getProfileDirectory } from "@/shared/data/storagePaths";
+import { getSessionTokenKey } from "@/shared/profiles/getSessionTokenKey";
 import { getSettingsKey } from "@/shared/settings/settingsStore";
 import { TILE_COLOURS } from "@/ui/tokens/colours";
+
+type LearnerStores = Pick<PlatformServices, "database" | "fileStore" | "keyValueStore" | "secureStore">;
 
 /** Creates a profile in the least used colour, and returns its ID. */
 export function createLearner(
@@ -22,10 +25,11 @@ export function createLearner(
 
 /** Removes everything that the device holds for a learner. Their backup is left alone. */
 export async function deleteLearner(
-	{ database, fileStore, keyValueStore }: Pick<PlatformServices, "database" | "fileStore" | "keyValueStore">,
+	{ database, fileStore, keyValueStore, secureStore }: LearnerStores,
 	profileId: string,
 ): Promise<void> {
 	deleteProfileRows(database, profileId);
 	keyValueStore.remove(getSettingsKey(profileId));
+	await secureStore.deleteSecret(getSessionTokenKey(profileId));
 	await fileStore.deleteDirectory(getProfileDirectory(profileId));
 }
