@@ -66,7 +66,12 @@ export function WritingArea({
 	const wordToolProps = { editor, recordEvent, barEntries: barDock.selection.entries };
 	// A phone has room for the text and either the predictor or the bar.
 	const isPredictorDisplaced = barDock.isVisible && windowShape !== "wide";
-	const hasPredictor = tools.prediction && !isPredictorHidden && !isPredictorDisplaced && !isCorrecting;
+	const hasPredictor =
+		tools.prediction &&
+		!isPredictorHidden &&
+		!isPredictorDisplaced &&
+		!isCorrecting &&
+		!dictation.isListening;
 
 	const page = (
 		<View style={styles.page}>

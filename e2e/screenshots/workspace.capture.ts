@@ -70,7 +70,7 @@ test("picture states and the longest text", async ({ app, page, context }) => {
 	await expect(app.getButton("Open Settings")).toBeInViewport();
 	await captureScreen(page, "workspace-camera-denied");
 	await app.tapButtons("Close", "Picture", "Search for a picture");
-	await page.getByRole("searchbox").fill("zzzz");
+	await page.getByRole("searchbox").fill("xqjvkw");
 	await expect(page.getByText("No pictures found")).toBeVisible();
 	await captureScreen(page, "workspace-picture-no-results");
 	await app.setAirplaneMode(true);

@@ -4,7 +4,7 @@
 	gap: 0.5em;
 	box-sizing: border-box;
 	min-height: 44px;
-	margin: -4px 0;
+	margin: -1px 0;
 	padding: 0.3em 0.85em;
 	/* The transparent border enlarges the touch target. */
 	border: 4px solid transparent;

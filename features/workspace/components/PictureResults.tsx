@@ -24,16 +24,19 @@ export function PictureResults({ search }: { search: PictureSearch }): ReactElem
 	const { apiUrl } = usePlatform();
 	const { status, results, downloadingId } = search;
 
+	/** The wrapper keeps the message at the top of the sheet, above the keyboard. */
 	function renderMessage(name: keyof typeof MESSAGE_ICONS): ReactElement {
 		return (
-			<EmptyState
-				image={MESSAGE_ICONS[name]}
-				tileColour={TILE_COLOURS.blue}
-				title={t(`pictures.${name}.title`)}
-				message={t(`pictures.${name}.message`)}
-			>
-				{name === "offline" && <Button label={t("common:retry")} onPress={search.retrySearch} />}
-			</EmptyState>
+			<View>
+				<EmptyState
+					image={MESSAGE_ICONS[name]}
+					tileColour={TILE_COLOURS.blue}
+					title={t(`pictures.${name}.title`)}
+					message={t(`pictures.${name}.message`)}
+				>
+					{name === "offline" && <Button label={t("common:retry")} onPress={search.retrySearch} />}
+				</EmptyState>
+			</View>
 		);
 	}
 

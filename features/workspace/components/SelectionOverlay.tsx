@@ -22,12 +22,13 @@ interface SelectionOverlayProps {
 }
 
 const BAR_GAP = 20;
+const ZOOM_CONTROLS_CLEARANCE = 64;
 
 /** Below the cell where that fits, otherwise above it, and always on screen. */
 function getBarPosition(cellFrame: Frame, screenSize: Size): Point {
 	"worklet";
 	const maxX = screenSize.w - BAR_SIZE.w - SPACING.sm;
-	const maxY = screenSize.h - BAR_SIZE.h - SPACING.sm;
+	const maxY = screenSize.h - BAR_SIZE.h - ZOOM_CONTROLS_CLEARANCE;
 	const belowY = cellFrame.y + cellFrame.h + BAR_GAP;
 	return {
 		x: clampNumber(cellFrame.x + (cellFrame.w - BAR_SIZE.w) / 2, SPACING.sm, maxX),

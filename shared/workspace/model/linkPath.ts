@@ -8,7 +8,7 @@ interface LinkEnds {
 
 export const LINK_WIDTH = 2;
 // A gap narrower than this leaves no room for a curve.
-const MIN_CURVE_GAP = 20;
+const MIN_CURVE_GAP = 36;
 // Anchors shift towards the other cell by this share of the distance, so sibling links do not coincide.
 const ANCHOR_SHIFT_RATIO = 0.1;
 const TANGENT_RATIO = 0.6;
