@@ -2,6 +2,9 @@ import { registerRootComponent } from "expo";
 import { App } from "@/composition/App";
 import { cancelClicksOnNewSheets } from "./cancelClicksOnNewSheets";
 import { createPreviewServices } from "./createPreviewServices";
+import { previewOptions } from "./previewOptions";
+import { simulateFontScale } from "./simulateFontScale";
 
 cancelClicksOnNewSheets();
+if (previewOptions.fontScale !== 1) simulateFontScale(previewOptions.fontScale);
 void createPreviewServices().then((services) => registerRootComponent(() => <App services={services} />));

@@ -9,4 +9,6 @@ export const previewOptions = {
 	/** The link that "launched" the app. */
 	initialLink: parameters.get("link"),
 	hasSimulatedKeyboard: parameters.get("keyboard") === "1",
+	/** The system text size: 2 is 200%. */
+	fontScale: Number(parameters.get("fontScale") ?? 1),
 };
