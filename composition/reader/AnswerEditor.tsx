@@ -8,7 +8,6 @@ import { QuestionLayout } from "@/features/reader/components/QuestionLayout";
 import { useAnswerEventRecorder } from "@/features/reader/hooks/useAnswerEventRecorder";
 import { useFieldQuery } from "@/features/reader/hooks/useFieldQuery";
 import type { ReaderSession } from "@/features/reader/hooks/useReaderSession";
-import type { BarChoiceStorage } from "@/features/vocabulary/hooks/useBarDock";
 import { useBackButton } from "@/platform/useBackButton";
 import { SaveFailureNotice } from "@/shared/autosave/SaveFailureNotice";
 import type { RecordWritingEvent } from "@/shared/events/useWritingEventRecorder";
@@ -20,28 +19,23 @@ import { ScreenHeader } from "@/ui/molecules/ScreenHeader";
 import { ToolbarButton } from "@/ui/molecules/ToolbarButton";
 import { CollapsibleHeader } from "../writing/CollapsibleHeader";
 import { WritingArea } from "../writing/WritingArea";
+import { useAnswerBarStorage } from "./useAnswerBarStorage";
 
 interface AnswerEditorProps {
 	reader: ReaderSession;
 	field: AnswerField;
-	barChoiceStorage: BarChoiceStorage;
 	editorRef?: Ref<EditorController>;
 	/** Receives the writing events instead of the PDF's own Document. */
 	recordEvent?: RecordWritingEvent;
 }
 
 /** Edits one text field or answer box at full size, below its question, with every writing tool. */
-export function AnswerEditor({
-	reader,
-	field,
-	barChoiceStorage,
-	editorRef,
-	...props
-}: AnswerEditorProps): ReactElement {
+export function AnswerEditor({ reader, field, editorRef, ...props }: AnswerEditorProps): ReactElement {
 	const { t } = useTranslation(["reader", "common"]);
 	const { answers, autosave, playback } = reader;
 	const recordOwnEvent = useAnswerEventRecorder(reader);
 	const recordEvent = props.recordEvent ?? recordOwnEvent;
+	const barChoiceStorage = useAnswerBarStorage(reader);
 	const editor = useEditor({
 		contentId: field.fieldName,
 		initialBody: createPlainBody(answers.getValue(field)),

@@ -1,9 +1,8 @@
-import { type ReactElement, type ReactNode, type Ref, useState } from "react";
+import type { ReactElement, ReactNode, Ref } from "react";
 import { StyleSheet, View } from "react-native";
 import type { EditorController } from "@/features/editor/services/EditorController";
 import { ChoiceSheet } from "@/features/reader/components/ChoiceSheet";
 import type { ReaderSession } from "@/features/reader/hooks/useReaderSession";
-import type { BarChoiceStorage } from "@/features/vocabulary/hooks/useBarDock";
 import type { RecordWritingEvent } from "@/shared/events/useWritingEventRecorder";
 import { AnswerEditor } from "./AnswerEditor";
 import { styles } from "./reader.styles";
@@ -22,11 +21,6 @@ interface AnswerLayerProps {
 /** Covers a screen with the editor of the open field. */
 export function AnswerLayer({ reader, recordEvent, editorRef, children }: AnswerLayerProps): ReactElement {
 	const { field, isWriting } = useOpenField(reader);
-	// The bar chosen for one answer stays chosen for the next.
-	const [barChoice, setBarChoice] = useState<BarChoiceStorage["initialChoice"]>({
-		vocabBarId: null,
-		vocabTabId: null,
-	});
 	return (
 		<View style={styles.fill}>
 			<View aria-hidden={isWriting} collapsable={false} style={styles.fill}>
@@ -34,13 +28,7 @@ export function AnswerLayer({ reader, recordEvent, editorRef, children }: Answer
 			</View>
 			{reader && field && isWriting && (
 				<View style={StyleSheet.absoluteFill}>
-					<AnswerEditor
-						reader={reader}
-						field={field}
-						editorRef={editorRef}
-						recordEvent={recordEvent}
-						barChoiceStorage={{ initialChoice: barChoice, saveChoice: setBarChoice }}
-					/>
+					<AnswerEditor reader={reader} field={field} editorRef={editorRef} recordEvent={recordEvent} />
 				</View>
 			)}
 			{reader && <ChoiceSheet answers={reader.answers} field={isWriting ? null : field} />}

@@ -4,7 +4,7 @@ import { worksheets } from "@/db/schema/worksheets";
 import { writingEvents } from "@/db/schema/writingEvents";
 import { createFakeServices } from "@/test/createFakeServices";
 import { renderScreen } from "@/test/renderScreen";
-import { seedWorksheet } from "@/test/seedRecords";
+import { seedVocabBar, seedWorksheet } from "@/test/seedRecords";
 import { findSentence, listSentences } from "@/webviews/pdf/model/findSentence";
 import { ReaderScreen } from "./ReaderScreen";
 
@@ -14,13 +14,17 @@ const FIELD = { ...FRAME, fieldName: "reasons", kind: "text", question: "Why liv
 
 let services;
 
+async function renderReader(worksheetId) {
+	await renderScreen(services, (props) => <ReaderScreen {...props} />, { worksheetId });
+	await screen.findByText("Page 1 of 1");
+}
+
 async function openReader(columns) {
 	services = await createFakeServices();
 	services.pdfPage.api.findSentence = (position, direction) =>
 		findSentence({ pageCount: 1, loadPage: async () => ({ paragraphs: PARAGRAPHS }) }, position, direction);
 	const { id } = await seedWorksheet(services, columns);
-	await renderScreen(services, (props) => <ReaderScreen {...props} />, { worksheetId: id });
-	await screen.findByText("Page 1 of 1");
+	await renderReader(id);
 }
 
 async function pressButtons(...names) {
@@ -76,6 +80,17 @@ test("a word typed before the first save is logged for the PDF's Document", asyn
 	await act(() => services.pdfPage.app.onFieldTap(FIELD));
 	act(() => services.editorPage.sendEvent({ type: "writingEvent", eventType: "typed_word", count: 1 }));
 	expect(selectRows(writingEvents)).toMatchObject([{ documentId: selectRows(documents)[0].id }]);
+});
+
+test("the answers keep their vocabulary bar when the PDF is reopened", async () => {
+	await openReader({ id: "paper" });
+	await act(async () => seedVocabBar(services));
+	await act(() => services.pdfPage.app.onFieldTap(FIELD));
+	await pressButtons("Words", "Done");
+	await screen.unmountAsync();
+	await renderReader("paper");
+	await act(() => services.pdfPage.app.onFieldTap(FIELD));
+	expect(await screen.findByRole("button", { name: "Volcanoes, change bar" })).toBeOnTheScreen();
 });
 
 test("the answer editor speaks its question", async () => {
