@@ -22,6 +22,8 @@ export interface SheetProps {
 	headerAccessory?: ReactNode;
 	/** Leaves the screen undimmed, for a sheet about text that must stay readable. */
 	isScrimHidden?: boolean;
+	/** A drag closes the sheet before `onClose` runs, so set this while `onClose` may keep it open. */
+	isDragDisabled?: boolean;
 	maxHeight?: number;
 	/** Buttons that stay in view while the content scrolls. */
 	footer?: ReactNode;
@@ -43,6 +45,7 @@ export function SheetPanel({
 	caption,
 	headerAccessory,
 	isScrimHidden,
+	isDragDisabled,
 	maxHeight,
 	footer,
 	children,
@@ -81,7 +84,7 @@ export function SheetPanel({
 				accessibilityLabel={null}
 				animatedIndex={animatedIndex}
 				animationConfigs={ANIMATION_CONFIG}
-				enablePanDownToClose
+				enablePanDownToClose={!isDragDisabled}
 				overDragResistanceFactor={0}
 				// Leaves taps and horizontal drags, such as a slider's, to the content.
 				activeOffsetY={[-SPACING.md, SPACING.md]}

@@ -1,8 +1,9 @@
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "../atoms/Button";
 import { TextField } from "../atoms/TextField";
 import { Sheet } from "./Sheet";
+import { useDiscardConfirmation } from "./useDiscardConfirmation";
 
 interface TextPromptProps {
 	label: string;
@@ -22,12 +23,15 @@ function TextPromptForm({
 	submitLabel,
 	onSubmit,
 	onClose,
-}: TextPromptProps): ReactElement {
+	onDirtyChange,
+}: TextPromptProps & { onDirtyChange(isDirty: boolean): void }): ReactElement {
 	const { t } = useTranslation("common");
 	const [text, setText] = useState(initialValue);
 	const trimmedText = text.trim();
 	const isTooLong = trimmedText.length > maxLength;
 	const isValid = trimmedText.length > 0 && !isTooLong;
+	const isDirty = trimmedText !== "" && trimmedText !== initialValue;
+	useEffect(() => onDirtyChange(isDirty), [isDirty, onDirtyChange]);
 
 	function submitText(): void {
 		if (!isValid) return;
@@ -59,9 +63,10 @@ export function TextPromptSheet({
 	title,
 	...promptProps
 }: TextPromptProps & { isVisible: boolean; title: string }): ReactElement {
+	const { sheetProps, setIsDirty } = useDiscardConfirmation(promptProps.onClose);
 	return (
-		<Sheet isVisible={isVisible} title={title} onClose={promptProps.onClose}>
-			<TextPromptForm {...promptProps} />
+		<Sheet {...sheetProps} isVisible={isVisible} title={title}>
+			<TextPromptForm {...promptProps} onDirtyChange={setIsDirty} />
 		</Sheet>
 	);
 }

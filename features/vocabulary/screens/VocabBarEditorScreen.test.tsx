@@ -78,6 +78,20 @@ describe("words", () => {
 		expect(getStoredWords().Inside).toEqual(["magma", "crust", "eruption"]);
 	});
 
+	it("asks before closing Edit word discards a change", async () => {
+		await pressButtons("Edit magma");
+		await enterText("Word or phrase", "lava");
+		await pressButtons("Close", "Keep editing", "Save");
+		expect(getStoredWords().Inside[0]).toBe("lava");
+	});
+
+	it("discards a typed tab name only after a confirmation", async () => {
+		await pressButtons("Rename tab");
+		await enterText("Tab name", "Rocks");
+		await pressButtons("Close", "Don't save");
+		expect(await screen.findByRole("tab", { name: "Inside" })).toBeOnTheScreen();
+	});
+
 	it("speaks a word", async () => {
 		await pressButtons("Hear magma");
 		expect(services.speechSynthesizer.spokenTexts).toEqual(["magma"]);

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { VOCAB_BAR_LIMITS } from "@/api/contract/library";
@@ -9,6 +9,7 @@ import { Chip } from "@/ui/atoms/Chip";
 import { TextField } from "@/ui/atoms/TextField";
 import { Sheet } from "@/ui/molecules/Sheet";
 import { showToast } from "@/ui/molecules/ToastHost";
+import { useDiscardConfirmation } from "@/ui/molecules/useDiscardConfirmation";
 import type { BarEditor } from "../../hooks/useBarEditor";
 import { useEntryCorrection } from "../../hooks/useEntryCorrection";
 import { useEntryValidation } from "../../hooks/useEntryValidation";
@@ -24,7 +25,12 @@ interface WordFormProps {
 	onClose(): void;
 }
 
-function WordForm({ editor, word, onClose }: WordFormProps): ReactElement {
+function WordForm({
+	editor,
+	word,
+	onClose,
+	onDirtyChange,
+}: WordFormProps & { onDirtyChange(isDirty: boolean): void }): ReactElement {
 	const { t } = useTranslation(["vocabulary", "common"]);
 	const validateEntry = useEntryValidation();
 	const correction = useEntryCorrection()(word);
@@ -36,6 +42,8 @@ function WordForm({ editor, word, onClose }: WordFormProps): ReactElement {
 	const entry = cleanEntry(text);
 	const errorMessage =
 		entry === "" ? t("word.problems.empty") : validateEntry(entry, { ...tab, words: otherWords });
+	const isDirty = entry !== "" && entry !== word;
+	useEffect(() => onDirtyChange(isDirty), [isDirty, onDirtyChange]);
 
 	function saveEntry(): void {
 		if (errorMessage) return;
@@ -106,14 +114,15 @@ export function WordSheet({ isVisible, ...formProps }: WordFormProps & { isVisib
 	const { t } = useTranslation("vocabulary");
 	const { words, name } = formProps.editor.tab;
 	const wordIndex = words.indexOf(formProps.word);
+	const { sheetProps, setIsDirty } = useDiscardConfirmation(formProps.onClose);
 	return (
 		<Sheet
+			{...sheetProps}
 			isVisible={isVisible}
-			onClose={formProps.onClose}
 			caption={wordIndex < 0 ? name : t("word.position", { number: wordIndex + 1, count: words.length })}
 			title={t("word.editTitle")}
 		>
-			<WordForm {...formProps} />
+			<WordForm {...formProps} onDirtyChange={setIsDirty} />
 		</Sheet>
 	);
 }
