@@ -2,15 +2,7 @@ const expoPreset = require("jest-expo/jest-preset");
 const { withTypescriptMapping } = require("jest-expo/src/preset/withTypescriptMapping");
 
 // Packages that ship only ES modules or untranspiled source.
-const TRANSFORMED_PACKAGES = [
-	"@10play",
-	"@gorhom",
-	"cookie",
-	"double-metaphone",
-	"get-port",
-	"open-dyslexic",
-	"stemmer",
-];
+const TRANSFORMED_PACKAGES = ["@10play", "@gorhom", "cookie", "double-metaphone", "open-dyslexic", "stemmer"];
 const [expoIgnorePattern, ...otherIgnorePatterns] = expoPreset.transformIgnorePatterns;
 const commonOptions = {
 	transformIgnorePatterns: [

@@ -32,9 +32,9 @@ export const MAX_LIBRARY_QUERY_LENGTH = 100;
 /** Followed by an item's ID, this opens the item in the app. */
 export const LIBRARY_LINK_PREFIX = "penlight://library/";
 
-export const vocabBarTitleSchema = z.string().trim().min(1).max(VOCAB_BAR_LIMITS.titleLength);
-export const vocabTabNameSchema = z.string().trim().min(1).max(VOCAB_BAR_LIMITS.tabNameLength);
-export const vocabEntrySchema = z.string().trim().min(1).max(VOCAB_BAR_LIMITS.entryLength);
+const vocabBarTitleSchema = z.string().trim().min(1).max(VOCAB_BAR_LIMITS.titleLength);
+const vocabTabNameSchema = z.string().trim().min(1).max(VOCAB_BAR_LIMITS.tabNameLength);
+const vocabEntrySchema = z.string().trim().min(1).max(VOCAB_BAR_LIMITS.entryLength);
 
 export const libraryItemIdSchema = z.string().regex(/^[a-z0-9-]{1,80}$/);
 const colourSchema = z.string().regex(/^#[0-9A-Fa-f]{6}$/);

@@ -23,7 +23,7 @@ export function getTextBetween(node: Node, from: number, to: number): string {
 }
 
 /** Returns one character per position of a paragraph or heading. */
-export function getBlockText(block: Node): string {
+function getBlockText(block: Node): string {
 	return getTextBetween(block, 0, block.content.size);
 }
 

@@ -7,7 +7,7 @@ export type EntryProblem = "tooLong" | "duplicate" | "tabFull";
 /** Every distinct entry of a list, grouped by what adding it to a tab would do. */
 export type ImportPlan = Record<EntryProblem | "ready", string[]>;
 
-export function includesEntry(tabWords: readonly string[], entry: string): boolean {
+function includesEntry(tabWords: readonly string[], entry: string): boolean {
 	const key = normaliseWord(entry);
 	return tabWords.some((word) => normaliseWord(word) === key);
 }
