@@ -6,13 +6,8 @@ import { MAX_CONTENT_WIDTH, MIN_TARGET_SIZE, SPACING } from "@/ui/tokens/layout"
 export const PLACEHOLDER_COLOUR = `${ON_TILE_COLOUR}B3`;
 
 export const styles = StyleSheet.create({
-	panel: {
-		width: "100%",
-		maxWidth: MAX_CONTENT_WIDTH,
-		alignSelf: "center",
-		gap: SPACING.xs,
-		padding: SPACING.sm,
-	},
+	container: { width: "100%", maxWidth: MAX_CONTENT_WIDTH, alignSelf: "center" },
+	panel: { gap: SPACING.xs, padding: SPACING.sm },
 	row: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
 	input: {
 		flex: 1,

@@ -33,7 +33,7 @@ export function CellEditor({ cell, editor, renderWritingSupport }: CellEditorPro
 	const { target, finishEditing } = useCellTextTarget(editor, cell.text ?? "");
 	const { text, pendingSelection, isFull } = useStore(target.store);
 	return (
-		<>
+		<View style={styles.container}>
 			<View style={styles.panel}>
 				{isFull && <Notice isError message={t("cell.full", { maxLength: MAX_CELL_TEXT_LENGTH })} />}
 				<View style={styles.row}>
@@ -68,6 +68,6 @@ export function CellEditor({ cell, editor, renderWritingSupport }: CellEditorPro
 				</View>
 			</View>
 			{renderWritingSupport(target)}
-		</>
+		</View>
 	);
 }
