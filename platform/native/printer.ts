@@ -7,7 +7,9 @@ import { isPrintCancellation } from "./printErrors";
 /** `margins` applies on iOS. Android takes its margins from the HTML's `@page` rule. */
 function createPageOptions({ html, page }: PrintJob): Print.FilePrintOptions {
 	const { width, height, margin } = page;
-	return { html, width, height, margins: { top: margin, right: margin, bottom: margin, left: margin } };
+	const margins = { top: margin, right: margin, bottom: margin, left: margin };
+	// Without `textZoom`, Android scales the printed text by the system font size.
+	return { html, width, height, margins, textZoom: 100 };
 }
 
 async function openPrintDialog(options: Print.PrintOptions): Promise<void> {

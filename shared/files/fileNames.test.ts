@@ -14,6 +14,7 @@ test.each([
 	["Why do volcanoes erupt?", "Why do volcanoes erupt.pdf"],
 	["../Notes: 1/2", "Notes 1 2.pdf"],
 	["Łódź 語", "Łódź 語.pdf"],
+	["Essay [draft 2]", "Essay draft 2.pdf"],
 	["...", "Untitled.pdf"],
 	["語".repeat(120), `${"語".repeat(80)}.pdf`],
 ])("createFileName(%j) is %j", (title, expectedName) => {

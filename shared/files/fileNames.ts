@@ -15,7 +15,8 @@ export function getTitleFromFileName(fileName: string): string {
 
 /** Returns a name that is valid on iOS, Android, Windows and the cloud providers. */
 export function createFileName(title: string, format: FileFormat): string {
-	const safeTitle = title.replace(/[\\/:*?"<>|#%\p{Cc}\s]+/gu, " ");
+	// expo-file-system leaves square brackets unescaped in a URI, which Android then rejects.
+	const safeTitle = title.replace(/[\\/:*?"<>|#%[\]\p{Cc}\s]+/gu, " ");
 	const baseName = truncateText(safeTitle, MAX_BASE_NAME_LENGTH).replace(/^[. ]+|[. ]+$/g, "");
 	return `${baseName || i18next.t("files:untitled")}.${format}`;
 }
