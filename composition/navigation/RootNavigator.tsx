@@ -32,7 +32,14 @@ export function RootNavigator(): ReactElement {
 	const { isUnrestricted } = useAllowedTools();
 	useLibraryLinks();
 	return (
-		<Stack.Navigator screenOptions={{ headerShown: false, animation: isMotionReduced ? "none" : "default" }}>
+		<Stack.Navigator
+			screenOptions={{
+				headerShown: false,
+				animation: isMotionReduced ? "none" : "default",
+				// On iOS 26 any rightward drag would otherwise go back, including one on a slider or the predictor.
+				fullScreenGestureEnabled: false,
+			}}
+		>
 			{isUnrestricted && (
 				<Stack.Group>
 					<Stack.Screen name="Tabs" component={TabNavigator} />

@@ -31,12 +31,15 @@ export function AppText({
 	colour,
 	isCentred,
 	style,
+	"aria-live": liveRegion,
 	...textProps
 }: AppTextProps): ReactElement {
 	const colours = useColours();
 	return (
 		<Text
 			maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+			// Unlike View, the native Text ignores aria-live.
+			accessibilityLiveRegion={liveRegion === "off" ? "none" : liveRegion}
 			{...textProps}
 			style={[
 				TEXT_VARIANTS[variant],

@@ -29,6 +29,8 @@ export function Slider({
 	return (
 		<NativeSlider
 			accessibilityLabel={label}
+			// React Native maps aria-* props only on its own components.
+			accessibilityValue={{ text: valueText }}
 			aria-valuemin={min}
 			aria-valuemax={max}
 			aria-valuenow={value}

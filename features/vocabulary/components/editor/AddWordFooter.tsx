@@ -91,6 +91,7 @@ export function AddWordFooter({
 			{!isKeyboardVisible && (
 				<ScrollView
 					horizontal
+					keyboardShouldPersistTaps="handled"
 					showsHorizontalScrollIndicator={false}
 					style={styles.tools}
 					contentContainerStyle={styles.toolsContent}
