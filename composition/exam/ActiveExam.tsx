@@ -5,7 +5,7 @@ import { useDocumentDraft } from "@/features/editor/hooks/useDocumentDraft";
 import { useDocumentSession } from "@/features/editor/hooks/useDocumentSession";
 import type { DocumentDraft } from "@/features/editor/services/DocumentDraft";
 import { useExamEnd } from "@/features/exam/hooks/useExamEnd";
-import { useBackButton } from "@/platform/useBackButton";
+import { useScreenBackButton } from "@/shared/navigation/useScreenBackButton";
 import { Screen } from "@/ui/molecules/Screen";
 import { DocumentLayout } from "../document/DocumentLayout";
 import { useDocumentWorksheet } from "../reader/useDocumentWorksheet";
@@ -28,7 +28,7 @@ function ExamEditor({
 	const { bottom } = useSafeAreaInsets();
 	const innerInsets = useMemo(() => ({ top: 0, left: 0, right: 0, bottom }), [bottom]);
 	// Without a handler, Android's Back button would close the app.
-	useBackButton(true, blurEditors);
+	useScreenBackButton(blurEditors);
 
 	function blurEditors(): void {
 		session.editor.blur();

@@ -1,4 +1,3 @@
-import { useIsFocused } from "@react-navigation/native";
 import { type ReactElement, type Ref, useEffect, useImperativeHandle } from "react";
 import { useTranslation } from "react-i18next";
 import { HistoryButtons } from "@/features/editor/components/HistoryButtons";
@@ -8,9 +7,9 @@ import { QuestionLayout } from "@/features/reader/components/QuestionLayout";
 import { useAnswerEventRecorder } from "@/features/reader/hooks/useAnswerEventRecorder";
 import { useFieldQuery } from "@/features/reader/hooks/useFieldQuery";
 import type { ReaderSession } from "@/features/reader/hooks/useReaderSession";
-import { useBackButton } from "@/platform/useBackButton";
 import { SaveFailureNotice } from "@/shared/autosave/SaveFailureNotice";
 import type { RecordWritingEvent } from "@/shared/events/useWritingEventRecorder";
+import { useScreenBackButton } from "@/shared/navigation/useScreenBackButton";
 import type { AnswerField } from "@/shared/pdf/messages";
 import { createPlainBody, getPlainText } from "@/shared/text/richText";
 import { IconButton } from "@/ui/atoms/IconButton";
@@ -58,7 +57,7 @@ export function AnswerEditor({ reader, field, editorRef, ...props }: AnswerEdito
 		answers.closeField();
 	}
 
-	useBackButton(useIsFocused(), closeEditor);
+	useScreenBackButton(closeEditor);
 	return (
 		<Screen isFullBleed hasOwnBottomInset>
 			<CollapsibleHeader>

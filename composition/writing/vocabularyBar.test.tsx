@@ -58,6 +58,12 @@ describe("the vocabulary bar of a document", () => {
 		expect(await screen.findByRole("button", { name: "Rivers, change bar" })).toBeOnTheScreen();
 	});
 
+	it("closes before its document on Android's Back button, after a visit to another screen", async () => {
+		await pressButtons("Edit bar", "Back");
+		await act(async () => void services.backButton.pressBack());
+		expect(screen.getByRole("button", { name: "Words" })).toBeCollapsed();
+	});
+
 	it("closes on Android's Back button", () => {
 		act(() => void services.backButton.pressBack());
 		expect(screen.getByRole("button", { name: "Words" })).toBeCollapsed();

@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -25,7 +26,7 @@ export function FindBar({ editor: { bridge }, canReplace, onClose }: FindBarProp
 	const { matchCount, matchIndex } = useSearch(bridge, query);
 	const hasNoMatches = matchCount === 0;
 	const findNext = (): void => bridge.send({ type: "findNext" });
-	useBackButton(true, onClose);
+	useBackButton(useIsFocused(), onClose);
 
 	const resultText =
 		matchIndex < 0

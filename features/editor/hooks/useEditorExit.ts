@@ -1,5 +1,5 @@
-import { useIsFocused, useNavigation } from "@react-navigation/native";
-import { useBackButton } from "@/platform/useBackButton";
+import { useNavigation } from "@react-navigation/native";
+import { useScreenBackButton } from "@/shared/navigation/useScreenBackButton";
 import type { EditorController } from "../services/EditorController";
 
 /** Returns a function that collects the last edits and then leaves the screen. Android's Back button calls it too. */
@@ -13,6 +13,6 @@ export function useEditorExit(editor: EditorController): () => Promise<void> {
 		if (navigation.isFocused() && navigation.canGoBack()) navigation.goBack();
 	}
 
-	useBackButton(useIsFocused(), exitScreen);
+	useScreenBackButton(exitScreen);
 	return exitScreen;
 }

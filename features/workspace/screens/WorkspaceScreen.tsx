@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { type ReactElement, type ReactNode, useState } from "react";
 import { useStore } from "zustand";
 import { useBackButton } from "@/platform/useBackButton";
@@ -43,7 +44,7 @@ export function WorkspaceScreen({
 	const [isOutline, setIsOutline] = useState(false);
 	const [openSheet, setOpenSheet] = useState<ToolSheet | null>(null);
 	const closeSheet = (): void => setOpenSheet(null);
-	useBackButton(mode !== "select", () => editor.setMode("select"));
+	useBackButton(useIsFocused() && mode !== "select", () => editor.setMode("select"));
 
 	function renderDockedPanel(): ReactElement {
 		if (selectedCell && mode === "edit")
