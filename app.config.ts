@@ -1,4 +1,5 @@
 import type { ExpoConfig } from "expo/config";
+import { AndroidConfig, withAndroidManifest } from "expo/config-plugins";
 
 const APPLICATION_ID = "app.penlight.writer";
 const BRAND_COLOUR = "#D4F25A";
@@ -14,7 +15,7 @@ const DOCUMENT_TYPES = [
 	},
 ];
 
-const config: ExpoConfig = {
+const BASE_CONFIG: ExpoConfig = {
 	name: "Penlight",
 	slug: "penlight",
 	scheme: "penlight",
@@ -40,6 +41,12 @@ const config: ExpoConfig = {
 	android: {
 		package: APPLICATION_ID,
 		allowBackup: false,
+		// Expo's template and libraries add these. WRITE_EXTERNAL_STORAGE stays for the camera on Android 9 and older.
+		blockedPermissions: [
+			"android.permission.ACCESS_WIFI_STATE",
+			"android.permission.READ_EXTERNAL_STORAGE",
+			"android.permission.SYSTEM_ALERT_WINDOW",
+		],
 		intentFilters: [
 			{
 				action: "VIEW",
@@ -56,7 +63,8 @@ const config: ExpoConfig = {
 	plugins: [
 		"expo-asset",
 		"expo-font",
-		"expo-localization",
+		// A right-to-left device language would mirror the canvas and the predictor, but not their gestures.
+		["expo-localization", { supportsRTL: false }],
 		"expo-sqlite",
 		"expo-web-browser",
 		["expo-secure-store", { faceIDPermission: false, configureAndroidBackup: false }],
@@ -83,4 +91,25 @@ const config: ExpoConfig = {
 	],
 };
 
-export default config;
+/**
+ * Keeps the activity when the system text size or weight changes, or a keyboard is attached.
+ * Recreating it closes the open screen, and expo-speech never restarts its engine.
+ */
+function withRetainedActivity(config: ExpoConfig): ExpoConfig {
+	return withAndroidManifest(config, (manifestConfig) => {
+		const attributes = AndroidConfig.Manifest.getMainActivityOrThrow(manifestConfig.modResults).$;
+		const existingChanges = attributes["android:configChanges"]?.split("|") ?? [];
+		const changes = new Set([...existingChanges, "fontScale", "fontWeightAdjustment", "navigation"]);
+		attributes["android:configChanges"] = [...changes].join("|");
+		return manifestConfig;
+	});
+}
+
+/** Expo sets NODE_ENV to "production" when it bundles a release build, which then fails without an HTTPS address. */
+export default function createConfig(): ExpoConfig {
+	const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+	if (process.env.NODE_ENV === "production" && !apiUrl?.startsWith("https://"))
+		throw new Error(`EXPO_PUBLIC_API_URL must start with https:// in a release build, received ${apiUrl}`);
+	// The app reads the address from `extra`, because Metro's cache keeps an inlined variable's previous value.
+	return withRetainedActivity({ ...BASE_CONFIG, extra: { apiUrl } });
+}

@@ -36,7 +36,7 @@ const EditorHost = lazy(async () => ({ default: (await import("./TenTapEditorHos
 export function createNativeServices(): PlatformServices {
 	return {
 		apiUrl: resolveApiUrl({
-			configuredUrl: process.env.EXPO_PUBLIC_API_URL,
+			configuredUrl: Constants.expoConfig?.extra?.apiUrl,
 			metroHostUri: Constants.expoConfig?.hostUri,
 			isDevelopment: __DEV__,
 		}),
