@@ -1,4 +1,4 @@
-import { and, eq, getTableColumns, ne, type SQL, sql } from "drizzle-orm";
+import { and, count, desc, eq, getTableColumns, inArray, ne, type SQL, sql } from "drizzle-orm";
 import type { AppDatabase } from "../database";
 import { notifyDataChange } from "../dataChanges";
 import { backupQueue, type QueueRow } from "../schema/backup";
@@ -10,6 +10,11 @@ export interface PendingRow extends QueueRow {
 	title: string | null;
 }
 
+export interface PendingSummary {
+	rowCount: number;
+	firstRows: PendingRow[];
+}
+
 const IS_QUEUED_ITEM = "id = backupQueue.itemId AND profileId = backupQueue.profileId";
 const ITEM_TITLE = sql.raw(`CASE kind
 	WHEN 'document' THEN (SELECT title FROM documents WHERE ${IS_QUEUED_ITEM})
@@ -17,6 +22,14 @@ const ITEM_TITLE = sql.raw(`CASE kind
 	WHEN 'vocabBar' THEN (SELECT title FROM vocabBars WHERE ${IS_QUEUED_ITEM})
 	WHEN 'worksheet' THEN (SELECT title FROM worksheets WHERE ${IS_QUEUED_ITEM})
 	ELSE '' END`);
+const PENDING_COLUMNS = {
+	...getTableColumns(backupQueue),
+	title: sql<string | null>`${ITEM_TITLE}`.as("itemTitle"),
+};
+
+function matchPendingRows(profileId: string): SQL | undefined {
+	return and(eq(backupQueue.profileId, profileId), ne(backupQueue.revision, backupQueue.syncedRevision));
+}
 
 function matchRow({ profileId, itemId }: QueueKey): SQL | undefined {
 	return and(eq(backupQueue.itemId, itemId), eq(backupQueue.profileId, profileId));
@@ -47,11 +60,33 @@ export function listQueueRows(database: AppDatabase, profileId: string): QueueRo
  */
 export function listPendingRows(database: AppDatabase, profileId: string): PendingRow[] {
 	return database
-		.select({ ...getTableColumns(backupQueue), title: sql<string | null>`${ITEM_TITLE}`.as("itemTitle") })
+		.select(PENDING_COLUMNS)
 		.from(backupQueue)
-		.where(and(eq(backupQueue.profileId, profileId), ne(backupQueue.revision, backupQueue.syncedRevision)))
+		.where(matchPendingRows(profileId))
 		.orderBy(sql`itemTitle IS NOT NULL`, sql`${backupQueue.etag} IS NOT NULL`, backupQueue.kind)
 		.all();
+}
+
+/** Counts the pending rows and returns up to `maxRowCount` of them, with those of `firstItemIds` first. */
+export function summarisePendingRows(
+	database: AppDatabase,
+	profileId: string,
+	firstItemIds: string[],
+	maxRowCount: number,
+): PendingSummary {
+	const totals = database
+		.select({ rowCount: count() })
+		.from(backupQueue)
+		.where(matchPendingRows(profileId))
+		.get();
+	const firstRows = database
+		.select(PENDING_COLUMNS)
+		.from(backupQueue)
+		.where(matchPendingRows(profileId))
+		.orderBy(desc(inArray(backupQueue.itemId, firstItemIds.slice(0, maxRowCount))), backupQueue.kind)
+		.limit(maxRowCount)
+		.all();
+	return { rowCount: totals?.rowCount ?? 0, firstRows };
 }
 
 export function updateQueueRow(

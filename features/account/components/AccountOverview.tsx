@@ -8,7 +8,7 @@ import { Notice } from "@/ui/molecules/Notice";
 import { RowGroup } from "@/ui/molecules/RowGroup";
 import { ScreenScroll } from "@/ui/molecules/ScreenScroll";
 import { SwitchRow } from "@/ui/molecules/SwitchRow";
-import { useBackupEngine, usePendingRows } from "../hooks/useBackup";
+import { useBackupEngine, usePendingSummary } from "../hooks/useBackup";
 import { getBackupStatus } from "../model/backupStatus";
 import { AccountRows } from "./AccountRows";
 import { ContentsCard } from "./ContentsCard";
@@ -21,8 +21,8 @@ export function AccountOverview({ account }: { account: BackupAccount }): ReactE
 	const { t } = useTranslation("account");
 	const engine = useBackupEngine();
 	const state = useStore(engine.store);
-	const pendingRows = usePendingRows();
-	const status = getBackupStatus(account, state, pendingRows.length);
+	const pending = usePendingSummary(state.itemFailures);
+	const status = getBackupStatus(account, state, pending.rowCount);
 	const canStartRestore = account.sessionState === "active" && account.restoreState === null;
 	return (
 		<ScreenScroll>
@@ -49,11 +49,11 @@ export function AccountOverview({ account }: { account: BackupAccount }): ReactE
 					/>
 				)}
 			</RowGroup>
-			{account.isEnabled && pendingRows.length > 0 && (
-				<PendingCard rows={pendingRows} failures={state.itemFailures} />
+			{account.isEnabled && pending.rowCount > 0 && (
+				<PendingCard {...pending} failures={state.itemFailures} />
 			)}
 			<ContentsCard />
-			<AccountRows email={account.email} pendingCount={account.isEnabled ? pendingRows.length : 0} />
+			<AccountRows email={account.email} pendingCount={account.isEnabled ? pending.rowCount : 0} />
 		</ScreenScroll>
 	);
 }

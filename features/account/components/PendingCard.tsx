@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import type { PendingRow } from "@/db/repositories/backupQueue";
+import type { PendingRow, PendingSummary } from "@/db/repositories/backupQueue";
 import { ITEM_APPEARANCES } from "@/shared/items/itemAppearance";
 import { AppText } from "@/ui/atoms/AppText";
 import { Card } from "@/ui/atoms/Card";
@@ -11,7 +11,6 @@ import { TILE_COLOURS } from "@/ui/tokens/colours";
 import type { ItemFailure, ItemFailures } from "../model/backupStatus";
 import { useStyles } from "./backupCards.styles";
 
-const MAX_VISIBLE_ROW_COUNT = 4;
 const KIND_TILES = {
 	...ITEM_APPEARANCES,
 	profile: { icon: "cog-outline", colour: TILE_COLOURS.green },
@@ -37,27 +36,21 @@ function PendingItem({ row, failure }: { row: PendingRow; failure: ItemFailure |
 	);
 }
 
-/** Lists what is waiting, with the items that failed first. */
 export function PendingCard({
-	rows,
+	rowCount,
+	firstRows,
 	failures,
-}: {
-	rows: PendingRow[];
-	failures: ItemFailures;
-}): ReactElement {
+}: PendingSummary & { failures: ItemFailures }): ReactElement {
 	const { t } = useTranslation("account");
-	const failedRows = rows.filter((row) => failures[row.itemId]);
-	const otherRows = rows.filter((row) => !failures[row.itemId]);
-	const visibleRows = [...failedRows, ...otherRows].slice(0, MAX_VISIBLE_ROW_COUNT);
 	return (
 		<Card>
-			<FieldHeading label={t("pending.title")} value={t("pending.count", { count: rows.length })} />
-			{visibleRows.map((row) => (
+			<FieldHeading label={t("pending.title")} value={t("pending.count", { count: rowCount })} />
+			{firstRows.map((row) => (
 				<PendingItem key={row.itemId} row={row} failure={failures[row.itemId]} />
 			))}
-			{rows.length > visibleRows.length && (
+			{rowCount > firstRows.length && (
 				<AppText variant="caption" tone="textSecondary">
-					{t("pending.more", { count: rows.length - visibleRows.length })}
+					{t("pending.more", { count: rowCount - firstRows.length })}
 				</AppText>
 			)}
 		</Card>

@@ -1,12 +1,15 @@
 import { createContext, use, useCallback } from "react";
 import type { AppDatabase } from "@/db/database";
 import { findBackupAccount } from "@/db/repositories/backupAccounts";
-import { listPendingRows, type PendingRow } from "@/db/repositories/backupQueue";
+import { type PendingSummary, summarisePendingRows } from "@/db/repositories/backupQueue";
 import { ITEM_TOPICS } from "@/db/repositories/items";
 import type { BackupAccount } from "@/db/schema/backup";
 import { useLiveQuery } from "@/shared/data/useLiveQuery";
 import { useProfileId } from "@/shared/profiles/ProfileProvider";
+import type { ItemFailures } from "../model/backupStatus";
 import type { BackupEngine } from "../services/BackupEngine";
+
+const MAX_VISIBLE_ROW_COUNT = 4;
 
 export const BackupEngineContext = createContext<BackupEngine | null>(null);
 
@@ -27,8 +30,13 @@ export function useAccount(): BackupAccount | null {
 	return account && account.sessionState !== "signedOut" ? account : null;
 }
 
-export function usePendingRows(): PendingRow[] {
+/** Summarises what is waiting, with the items that failed first. */
+export function usePendingSummary(failures: ItemFailures): PendingSummary {
 	const profileId = useProfileId();
-	const listRows = useCallback((database: AppDatabase) => listPendingRows(database, profileId), [profileId]);
-	return useLiveQuery(["backup", ...ITEM_TOPICS], listRows);
+	const summariseRows = useCallback(
+		(database: AppDatabase) =>
+			summarisePendingRows(database, profileId, Object.keys(failures), MAX_VISIBLE_ROW_COUNT),
+		[profileId, failures],
+	);
+	return useLiveQuery(["backup", ...ITEM_TOPICS], summariseRows);
 }

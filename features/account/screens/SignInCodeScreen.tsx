@@ -5,6 +5,7 @@ import { getApiErrorCode } from "@/api/ApiError";
 import { SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_LIFETIME_MINUTES } from "@/api/contract/auth";
 import { usePlatform } from "@/platform/PlatformContext";
 import type { ScreenProps } from "@/shared/navigation/routes";
+import { AppText } from "@/ui/atoms/AppText";
 import { Button } from "@/ui/atoms/Button";
 import { showToast } from "@/ui/molecules/ToastHost";
 import { CodeField } from "../components/CodeField";
@@ -13,6 +14,7 @@ import { useBackupEngine } from "../hooks/useBackup";
 import { useCodeRequest } from "../hooks/useCodeRequest";
 import { useCountdown } from "../hooks/useCountdown";
 import { describeAccountError } from "../services/describeAccountError";
+import { styles } from "./SignInCodeScreen.styles";
 
 const RESEND_DELAY_SEC = 30;
 
@@ -73,13 +75,13 @@ export function SignInCodeScreen({ navigation, route }: ScreenProps<"SignInCode"
 				isBusy={signIn.isPending}
 				onPress={() => submitCode(code)}
 			/>
-			<Button
-				variant="link"
-				label={remainingSec > 0 ? t("code.resendIn", { count: remainingSec }) : t("code.resend")}
-				isDisabled={remainingSec > 0}
-				isBusy={codeRequest.isPending}
-				onPress={resendCode}
-			/>
+			{remainingSec > 0 ? (
+				<AppText tone="textSecondary" isCentred style={styles.countdown}>
+					{t("code.resendIn", { count: remainingSec })}
+				</AppText>
+			) : (
+				<Button variant="link" label={t("code.resend")} isBusy={codeRequest.isPending} onPress={resendCode} />
+			)}
 		</SignInLayout>
 	);
 }
