@@ -42,7 +42,7 @@ export function useDocumentSession(draft: DocumentDraft, isReadOnly = false): Do
 	const isStored = useStore(draft.isStoredStore);
 	const { id, profileId } = details;
 	const autosave = useAutosave<RichTextNode>((body) => draft.saveBody(body));
-	const recordStoredEvent = useWritingEventRecorder(id);
+	const recordStoredEvent = useWritingEventRecorder(useCallback(() => id, [id]));
 	const recordEvent = useCallback<RecordWritingEvent>(
 		(type, count) => draft.writeWhenStored(() => recordStoredEvent(type, count)),
 		[draft, recordStoredEvent],

@@ -2,7 +2,7 @@ import { useIsFocused } from "@react-navigation/native";
 import { useCallback, useEffect, useEffectEvent, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { AppDatabase } from "@/db/database";
-import { findAnswerDocumentId, isEndedExamPaper } from "@/db/repositories/answers";
+import { isEndedExamPaper } from "@/db/repositories/answers";
 import type { Worksheet } from "@/db/schema/worksheets";
 import { usePlatform } from "@/platform/PlatformContext";
 import type { Autosave } from "@/shared/autosave/Autosave";
@@ -24,8 +24,6 @@ interface OpenWorksheet {
 	worksheetId: string;
 	viewer: Viewer;
 	answers: AnswerSession;
-	/** The row with this ID exists from the first answer on. */
-	answerDocumentId: string;
 }
 
 export interface ReaderSession extends OpenWorksheet {
@@ -55,7 +53,6 @@ export function useReaderSession(worksheetId: string | null, isReadOnly = false)
 	const canAnswer = worksheet?.format === "pdf" && !isReadOnly && !isExamEnded;
 
 	function openWorksheet(row: Worksheet): OpenWorksheet {
-		const { database, createId } = services;
 		const initialState = {
 			fieldValues: row.fieldValues,
 			answerBoxes: row.answerBoxes,
@@ -73,15 +70,14 @@ export function useReaderSession(worksheetId: string | null, isReadOnly = false)
 		const viewer = new Viewer(initialState, row.readingPosition ?? START_POSITION, () =>
 			loadViewerFile(services, row),
 		);
-		const answerDocumentId = findAnswerDocumentId(database, row.id) ?? createId();
 		const answers = new AnswerSession(viewer, row.writtenFieldNames, {
-			createId,
+			createId: services.createId,
 			onChange: (latestAnswers, isTyping) => {
-				autosave.schedule(() => saveAnswers(database, row, answerDocumentId, latestAnswers));
+				autosave.schedule(() => saveAnswers(services, row, latestAnswers));
 				if (!isTyping) autosave.flush();
 			},
 		});
-		return { worksheetId: row.id, viewer, answers, answerDocumentId };
+		return { worksheetId: row.id, viewer, answers };
 	}
 
 	const [opened, setOpened] = useState(() => worksheet && openWorksheet(worksheet));

@@ -1,17 +1,21 @@
-import type { AppDatabase } from "@/db/database";
 import { findAnswerDocumentId } from "@/db/repositories/answers";
 import { insertDocument, updateDocument } from "@/db/repositories/documents";
 import { updateWorksheet } from "@/db/repositories/worksheets";
 import type { Worksheet } from "@/db/schema/worksheets";
+import type { PlatformServices } from "@/platform/PlatformServices";
 import { createBodyColumns, createPlainBody } from "@/shared/text/richText";
 
 export type StoredAnswers = Pick<Worksheet, "fieldValues" | "answerBoxes" | "writtenFieldNames">;
 
-/** Creates the Document that holds a PDF's writing and receives its writing events, unless it exists. */
-export function ensureAnswerDocument(database: AppDatabase, worksheet: Worksheet, documentId: string): void {
-	if (findAnswerDocumentId(database, worksheet.id)) return;
+type StorageServices = Pick<PlatformServices, "database" | "createId">;
+
+/** Returns the ID of the Document that holds a PDF's writing and receives its writing events, creating it if needed. */
+export function ensureAnswerDocument({ database, createId }: StorageServices, worksheet: Worksheet): string {
+	const storedId = findAnswerDocumentId(database, worksheet.id);
+	if (storedId) return storedId;
+	const id = createId();
 	insertDocument(database, {
-		id: documentId,
+		id,
 		profileId: worksheet.profileId,
 		title: worksheet.title,
 		hasCustomTitle: true,
@@ -21,13 +25,13 @@ export function ensureAnswerDocument(database: AppDatabase, worksheet: Worksheet
 		updatedAt: Date.now(),
 		...createBodyColumns(createPlainBody("")),
 	});
+	return id;
 }
 
 /** Writes the answers to the worksheet, and the written ones to its Document. Throws when the write fails. */
 export function saveAnswers(
-	database: AppDatabase,
+	{ database, createId }: StorageServices,
 	worksheet: Worksheet,
-	documentId: string,
 	answers: StoredAnswers,
 ): void {
 	const text = answers.writtenFieldNames
@@ -37,7 +41,7 @@ export function saveAnswers(
 	const updatedAt = Date.now();
 	database.transaction((transaction) => {
 		updateWorksheet(transaction, worksheet.id, { ...answers, updatedAt });
-		ensureAnswerDocument(transaction, worksheet, documentId);
+		const documentId = ensureAnswerDocument({ database: transaction, createId }, worksheet);
 		updateDocument(transaction, documentId, { ...createBodyColumns(createPlainBody(text)), updatedAt });
 	});
 }
