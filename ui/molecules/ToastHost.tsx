@@ -36,6 +36,11 @@ function hideToast(): void {
 	useToastState.setState({ toast: null });
 }
 
+/** A screen calls this on leaving when its toasts' actions depend on its state. A plain message stays. */
+export function hideActionToast(): void {
+	if (useToastState.getState().toast?.action) hideToast();
+}
+
 export function ToastHost(): ReactElement | null {
 	const styles = useStyles();
 	const insets = useSafeAreaInsets();

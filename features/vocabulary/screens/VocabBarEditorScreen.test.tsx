@@ -1,4 +1,4 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { act, screen, userEvent } from "@testing-library/react-native";
 import { findVocabBar, listVocabBars } from "@/db/repositories/vocabBars";
 import { createFakeServices } from "@/test/createFakeServices";
 import { PROFILE_ID } from "@/test/createFakeStorage";
@@ -115,6 +115,13 @@ describe("words", () => {
 	it("restores a deleted word to its position", async () => {
 		await pressButtons("Delete crust", "Undo");
 		expect(getStoredWords().Inside).toEqual(["magma", "crust", "erruption"]);
+	});
+
+	it("withdraws Undo on leaving the editor", async () => {
+		await pressButtons("Delete crust");
+		const { navigation } = screen.UNSAFE_getByType(VocabBarEditorScreen).props;
+		await act(async () => navigation.replace("Subject"));
+		expect(screen.queryByRole("button", { name: "Undo" })).toBeNull();
 	});
 });
 

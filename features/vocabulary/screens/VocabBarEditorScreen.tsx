@@ -1,6 +1,8 @@
-import { type ReactElement, useState } from "react";
+import { useFocusEffect } from "@react-navigation/native";
+import { type ReactElement, useCallback, useState } from "react";
 import type { ScreenProps } from "@/shared/navigation/routes";
 import { Screen } from "@/ui/molecules/Screen";
+import { hideActionToast } from "@/ui/molecules/ToastHost";
 import { BarForm } from "../components/editor/BarForm";
 import { ListImport } from "../components/import/ListImport";
 import { PassageImport } from "../components/import/PassageImport";
@@ -13,6 +15,8 @@ export function VocabBarEditorScreen({ route }: ScreenProps<"VocabBarEditor">): 
 	const editor = useBarEditor(route.params.barId, route.params.tabId);
 	const [view, setView] = useState<EditorView>({ name: "form" });
 	const [typedWord, setTypedWord] = useState("");
+	// After leaving, Undo would write this draft over a newer or deleted bar.
+	useFocusEffect(useCallback(() => hideActionToast, []));
 
 	function openForm(): void {
 		setView({ name: "form" });
