@@ -4,6 +4,7 @@ import { insertPicture, insertVoiceNote, listPictures, listVoiceNotes } from "@/
 import { findVocabBar, saveVocabBar } from "@/db/repositories/vocabBars";
 import { findWorksheet, insertWorksheet } from "@/db/repositories/worksheets";
 import { findWorkspace, saveWorkspace } from "@/db/repositories/workspaces";
+import type { Document } from "@/db/schema/documents";
 import type { VoiceNote } from "@/db/schema/media";
 import type { PlatformServices } from "@/platform/PlatformServices";
 import { getItemDirectory } from "../data/storagePaths";
@@ -72,14 +73,15 @@ function copyVoiceNotes(copy: ItemCopy): Promise<VoiceNote[]> {
 	);
 }
 
-/** A PDF can hold answers, so the copy gets its own. A Word worksheet is read-only, and one learner's documents share it. */
+/** One learner's documents share a Word worksheet. A PDF holds answers and an exam's paper is deleted with its script, so those are copied. */
 async function copyAttachedWorksheet(
 	{ services, options }: ItemCopy,
-	worksheetId: string | null,
+	{ worksheetId, examSessionId }: Document,
 ): Promise<string | null> {
 	const worksheet = worksheetId && findWorksheet(services.database, options.sourceProfileId, worksheetId);
 	if (!worksheet) return null;
-	if (worksheet.format === "docx" && options.sourceProfileId === options.targetProfileId) return worksheet.id;
+	const isSameProfile = options.sourceProfileId === options.targetProfileId;
+	if (isSameProfile && worksheet.format === "docx" && examSessionId === null) return worksheet.id;
 	return copyItem(services, { type: "worksheet", id: worksheet.id }, { ...options, title: worksheet.title });
 }
 
@@ -95,7 +97,7 @@ async function copyDocument(copy: ItemCopy): Promise<void> {
 			imagePath: await copy.copyFile(picture.imagePath),
 		})),
 	);
-	const worksheetId = await copyAttachedWorksheet(copy, document.worksheetId);
+	const worksheetId = await copyAttachedWorksheet(copy, document);
 	const { format, vocabBarId, vocabTabId, wordCount, plainText } = document;
 	database.transaction((transaction) => {
 		insertDocument(transaction, {

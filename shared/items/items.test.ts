@@ -93,6 +93,14 @@ describe("copyItem", () => {
 			q1: "Basalt",
 		});
 	});
+
+	it("gives an exam script's copy its own Word paper", async () => {
+		const paper = await seedWorksheet(storage, { format: "docx" });
+		const { id } = seedDocument(storage, { worksheetId: paper.id, examSessionId: "exam" });
+		const copyId = await copyItem(storage, { type: "document", id }, copyOptions);
+		await deleteItem(storage, PROFILE_ID, { type: "worksheet", id: paper.id });
+		expect(findDocument(storage.database, PROFILE_ID, copyId).worksheetId).not.toBeNull();
+	});
 });
 
 describe("deleteItem", () => {
