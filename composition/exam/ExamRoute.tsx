@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from "react";
+import { CopiedTextsProvider } from "@/features/editor/components/CopiedTextsProvider";
 import { useActiveExamSession } from "@/features/exam/hooks/useExamSession";
 import { ActiveExam } from "./ActiveExam";
 import { FinishedExam } from "./FinishedExam";
@@ -8,6 +9,11 @@ export function ExamRoute(): ReactElement | null {
 	const examSession = useActiveExamSession();
 	const [documentId, setDocumentId] = useState(examSession?.documentId);
 	if (examSession && examSession.documentId !== documentId) setDocumentId(examSession.documentId);
-	if (examSession) return <ActiveExam key={examSession.id} examSession={examSession} />;
+	if (examSession)
+		return (
+			<CopiedTextsProvider key={examSession.id}>
+				<ActiveExam examSession={examSession} />
+			</CopiedTextsProvider>
+		);
 	return documentId ? <FinishedExam documentId={documentId} /> : null;
 }

@@ -65,7 +65,7 @@ export interface LoadOptions {
 
 export interface Restrictions {
 	isReadOnly: boolean;
-	/** Accepts a paste or drop only of text that was copied or cut in this page. */
+	/** Accepts a paste or drop only of text that was copied or cut in this page, or passed to `allowPaste`. */
 	isPasteRestricted: boolean;
 }
 
@@ -74,7 +74,8 @@ export type PageSetting =
 	| { type: "setCssVariables"; variables: Record<string, string> }
 	| { type: "setFontFaces"; css: string }
 	| { type: "setObstructions"; rectangles: Rectangle[] }
-	| { type: "setRestrictions"; restrictions: Restrictions };
+	| { type: "setRestrictions"; restrictions: Restrictions }
+	| { type: "allowPaste"; texts: string[] };
 
 /** From the app to the page. */
 export type EditorCommand =
@@ -125,6 +126,8 @@ export type EditorEvent =
 	| { type: "voiceChipMounted"; voiceNoteId: string }
 	| { type: "voiceChipToggled"; voiceNoteId: string }
 	| { type: "pictureRequested"; pictureId: string }
+	/** Sent only while paste is restricted. `text` has no whitespace. */
+	| { type: "textCopied"; text: string }
 	| { type: "pasteBlocked" };
 
 export type AppBridge = MessageBridge<EditorCommand, EditorEvent>;

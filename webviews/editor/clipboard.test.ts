@@ -21,6 +21,20 @@ describe("while paste is restricted", () => {
 		expect(page.getText()).toBe("lava lava");
 	});
 
+	test("copied text is reported for the other pages", () => {
+		const page = openRestrictedPage("hot ash");
+		page.selectRange(1, 8);
+		page.copySelection();
+		expect(page.getEvents("textCopied")).toMatchObject([{ text: "hotash" }]);
+	});
+
+	test("text that another page reported is accepted", () => {
+		const page = openRestrictedPage("");
+		page.sendCommand({ type: "allowPaste", texts: ["goodsoil"] });
+		page.pasteText("good soil");
+		expect(page.getText()).toBe("good soil");
+	});
+
 	test("a passage from the keyboard's clipboard is refused", () => {
 		const page = openRestrictedPage("");
 		page.inputText("Volcanoes form where two plates move apart or collide.");

@@ -3,13 +3,10 @@ import { type EditorState, Plugin, type Transaction } from "@tiptap/pm/state";
 import { countWords } from "@/shared/text/words";
 import { bridge } from "./bridge";
 import { describeEdit } from "./edits";
-import { restrictionsStore } from "./pageSettings";
+import { pastableTexts, restrictionsStore } from "./pageSettings";
 
 // An Android keyboard's clipboard types its text without a paste event. Its dictation adds a few words at a time.
 const MAX_WORDS_PER_KEYBOARD_EDIT = 6;
-
-/** Text copied, cut or dragged in this page while paste was restricted, without whitespace. */
-const copiedTexts = new Set<string>();
 
 function removeWhitespace(text: string): string {
 	return text.replace(/\s/g, "");
@@ -19,10 +16,16 @@ function getSliceText({ content }: Slice): string {
 	return content.textBetween(0, content.size);
 }
 
+function recordCopiedText(slice: Slice): void {
+	const text = removeWhitespace(getSliceText(slice));
+	pastableTexts.add(text);
+	bridge.send({ type: "textCopied", text });
+}
+
 /** Returns true, and tells the app, when `text` may not enter the document. */
 function blockForeignText(text: string): boolean {
 	const isBlocked =
-		restrictionsStore.getState().isPasteRestricted && !copiedTexts.has(removeWhitespace(text));
+		restrictionsStore.getState().isPasteRestricted && !pastableTexts.has(removeWhitespace(text));
 	if (isBlocked) bridge.send({ type: "pasteBlocked" });
 	return isBlocked;
 }
@@ -42,8 +45,7 @@ export function createClipboardPlugin(): Plugin {
 		filterTransaction: (transaction, state) => !blockKeyboardPaste(transaction, state),
 		props: {
 			transformCopied: (slice) => {
-				if (restrictionsStore.getState().isPasteRestricted)
-					copiedTexts.add(removeWhitespace(getSliceText(slice)));
+				if (restrictionsStore.getState().isPasteRestricted) recordCopiedText(slice);
 				return slice;
 			},
 			handlePaste: (_view, _event, slice) => blockForeignText(getSliceText(slice)),

@@ -7,6 +7,9 @@ export const restrictionsStore = createStore<Restrictions>(() => ({
 	isPasteRestricted: false,
 }));
 
+/** The texts that may be pasted while paste is restricted, without whitespace. */
+export const pastableTexts = new Set<string>();
+
 /** Parts of the WebView that the app draws over. */
 export const obstructionsStore = createStore<Rectangle[]>(() => []);
 
@@ -20,5 +23,8 @@ export function createPageSettingHandlers(): MessageHandlers<EditorCommand> {
 		setFontFaces: ({ css }) => fontFaceElement.replaceChildren(css),
 		setObstructions: ({ rectangles }) => obstructionsStore.setState(rectangles, true),
 		setRestrictions: ({ restrictions }) => restrictionsStore.setState(restrictions),
+		allowPaste: ({ texts }) => {
+			for (const text of texts) pastableTexts.add(text);
+		},
 	};
 }

@@ -7,6 +7,7 @@ import type { RecordWritingEvent } from "@/shared/events/useWritingEventRecorder
 import { useAllowedTools } from "@/shared/tools/AllowedToolsContext";
 import { showToast } from "@/ui/molecules/ToastHost";
 import { type EditorContent, EditorController } from "../services/EditorController";
+import { useCopiedTexts } from "./useCopiedTexts";
 import { usePageAppearance } from "./usePageAppearance";
 
 interface EditorOptions {
@@ -42,6 +43,7 @@ export function useEditor(options: EditorOptions): EditorController {
 	const [editor] = useState(() => new EditorController(content, options.autoFocus));
 	useEffect(() => editor.openContent(content));
 	usePageAppearance(editor);
+	useCopiedTexts(editor);
 	useLayoutEffect(() => {
 		editor.applyPageSetting({ type: "setRestrictions", restrictions: { isReadOnly, isPasteRestricted } });
 	}, [editor, isReadOnly, isPasteRestricted]);
