@@ -8,6 +8,7 @@ import { seedDocument } from "@/test/seedRecords";
 import { EditorDriver } from "./support/EditorDriver";
 import { expect, test } from "./support/fixtures";
 import { pickFile } from "./support/pickFile";
+import { readPdfPages } from "./support/readPdfPages";
 
 const OPEN_BUTTON = "Open a Word or PDF file";
 
@@ -18,18 +19,6 @@ async function readDownload(page, startDownload) {
 
 async function readDocxBody(bytes) {
 	return (await readDocx(bytes, { createId: () => "picture-1" })).body;
-}
-
-async function readPdfPages(data) {
-	const { getDocument } = await import("pdfjs-dist/legacy/build/pdf.mjs");
-	const pdf = await getDocument({ data, verbosity: 0 }).promise;
-	const pageTexts = [];
-	for (let pageNumber = 1; pageNumber <= pdf.numPages; pageNumber++) {
-		const { items } = await (await pdf.getPage(pageNumber)).getTextContent();
-		pageTexts.push(items.map((item) => item.str).join(""));
-	}
-	await pdf.destroy();
-	return pageTexts;
 }
 
 async function openEssay(app, columns) {

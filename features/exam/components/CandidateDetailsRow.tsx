@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import type { CandidateDetails } from "@/db/schema/examSessions";
 import { AppText } from "@/ui/atoms/AppText";
 import { Button } from "@/ui/atoms/Button";
@@ -7,6 +8,7 @@ import { TextField } from "@/ui/atoms/TextField";
 import { ListRow } from "@/ui/molecules/ListRow";
 import { Sheet } from "@/ui/molecules/Sheet";
 import { CANDIDATE_FIELDS, MAX_CANDIDATE_LENGTHS } from "../model/examSetup";
+import { styles } from "./CandidateDetailsRow.styles";
 
 interface CandidateDetailsProps {
 	candidate: CandidateDetails;
@@ -14,7 +16,7 @@ interface CandidateDetailsProps {
 }
 
 /** Holds its own copy of the text, because a sheet renders one commit after its caller. */
-function CandidateFields({ candidate, onChange }: CandidateDetailsProps): ReactElement[] {
+function CandidateFields({ candidate, onChange }: CandidateDetailsProps): ReactElement {
 	const { t } = useTranslation("exam");
 	const [draft, setDraft] = useState(candidate);
 
@@ -24,18 +26,23 @@ function CandidateFields({ candidate, onChange }: CandidateDetailsProps): ReactE
 	}
 
 	// Candidate and centre numbers can contain letters, so every field has the full keyboard.
-	return CANDIDATE_FIELDS.map((field) => (
-		<TextField
-			key={field}
-			label={t(`candidate.${field}`)}
-			value={draft[field]}
-			onChangeText={(text) => updateDraft({ ...draft, [field]: text })}
-			maxLength={MAX_CANDIDATE_LENGTHS[field]}
-			autoCapitalize="words"
-			autoCorrect={false}
-			returnKeyType="done"
-		/>
-	));
+	return (
+		<View style={styles.fields}>
+			{CANDIDATE_FIELDS.map((field) => (
+				<TextField
+					key={field}
+					label={t(`candidate.${field}`)}
+					value={draft[field]}
+					onChangeText={(text) => updateDraft({ ...draft, [field]: text })}
+					maxLength={MAX_CANDIDATE_LENGTHS[field]}
+					autoCapitalize="words"
+					autoCorrect={false}
+					returnKeyType="done"
+					containerStyle={field === "name" || field === "paper" ? styles.fullWidth : styles.halfWidth}
+				/>
+			))}
+		</View>
+	);
 }
 
 export function CandidateDetailsRow({ candidate, onChange }: CandidateDetailsProps): ReactElement {

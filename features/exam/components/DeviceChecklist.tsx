@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, View } from "react-native";
+import type { ExamTools } from "@/db/schema/examSessions";
 import { useSpeech } from "@/shared/speech/SpeechProvider";
 import { AppText } from "@/ui/atoms/AppText";
 import { Icon, type IconName } from "@/ui/atoms/Icon";
@@ -31,7 +32,7 @@ function ChecklistItem({ icon, title, message, children }: ChecklistItemProps): 
 }
 
 /** The preparations that only the adult can make. */
-export function DeviceChecklist({ hasVoiceTest }: { hasVoiceTest: boolean }): ReactElement {
+export function DeviceChecklist({ allowed }: { allowed: ExamTools }): ReactElement {
 	const { t } = useTranslation("exam", { keyPrefix: "checklist" });
 	const speech = useSpeech();
 	return (
@@ -42,7 +43,7 @@ export function DeviceChecklist({ hasVoiceTest }: { hasVoiceTest: boolean }): Re
 				message={t(Platform.OS === "ios" ? "lock.ios" : "lock.android")}
 			/>
 			<ChecklistItem icon="keyboard-outline" title={t("keyboard.title")} message={t("keyboard.message")} />
-			{hasVoiceTest && (
+			{allowed.speech && (
 				<ChecklistItem icon="headphones" title={t("voice.title")} message={t("voice.message")}>
 					<IconButton
 						icon="play"
@@ -51,6 +52,13 @@ export function DeviceChecklist({ hasVoiceTest }: { hasVoiceTest: boolean }): Re
 						onPress={() => speech.speakNow({ text: t("voice.sample") })}
 					/>
 				</ChecklistItem>
+			)}
+			{allowed.dictation && (
+				<ChecklistItem
+					icon="microphone-outline"
+					title={t("microphone.title")}
+					message={t("microphone.message")}
+				/>
 			)}
 		</RowGroup>
 	);

@@ -87,7 +87,7 @@ export function ExamSetupScreen({ form, onChoosePaper, onBack }: ExamSetupScreen
 					/>
 				</RowGroup>
 				<FieldHeading variant="heading" label={t("checklist.title")} />
-				<DeviceChecklist hasVoiceTest={setup.allowed.speech} />
+				<DeviceChecklist allowed={setup.allowed} />
 				<Notice message={t("setup.notice")} />
 			</ScreenScroll>
 			<ScreenFooter>
