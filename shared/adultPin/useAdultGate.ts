@@ -3,7 +3,7 @@ import { useStore } from "zustand";
 import type { AdultPinService, AdultPinState } from "./AdultPinService";
 
 export type AccessReason =
-	"analytics" | "examSetup" | "examEnd" | "learners" | "account" | "pin" | "settings";
+	"analytics" | "examSetup" | "examEnd" | "scriptDeletion" | "learners" | "account" | "pin" | "settings";
 
 export interface AdultGate {
 	pinService: AdultPinService;

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { type ItemSummary, renameItem } from "@/db/repositories/items";
 import { usePlatform } from "@/platform/PlatformContext";
+import { useAdultGate } from "@/shared/adultPin/useAdultGate";
 import { applyStorageChange } from "@/shared/data/applyStorageChange";
 import { copyItem } from "@/shared/items/copyItem";
 import { deleteItem } from "@/shared/items/deleteItem";
@@ -18,6 +19,7 @@ export function useItemActions(item: ItemSummary): ItemActions {
 	const { t } = useTranslation(["home", "common"]);
 	const services = usePlatform();
 	const profileId = useProfileId();
+	const { requestAdultAccess } = useAdultGate();
 
 	return {
 		changeTitle: (title) => applyStorageChange(() => renameItem(services.database, item, title)),
@@ -28,6 +30,8 @@ export function useItemActions(item: ItemSummary): ItemActions {
 			);
 		},
 		confirmDeletion: async () => {
+			const isExamScript = item.type === "document" && item.examSessionId !== null;
+			if (isExamScript && !(await requestAdultAccess("scriptDeletion"))) return;
 			const isConfirmed = await requestConfirmation({
 				title: t("deleteTitle", { title: item.title }),
 				message: t(`deleteMessages.${item.type}`),

@@ -1,13 +1,20 @@
 import { screen, userEvent } from "@testing-library/react-native";
 import { createFakeServices } from "@/test/createFakeServices";
 import { renderScreen } from "@/test/renderScreen";
+import { seedAdultPin } from "@/test/seedAdultPin";
 import { seedDocument, seedVocabBar } from "@/test/seedRecords";
 import { LibraryScreen } from "./LibraryScreen";
 
 beforeEach(async () => {
 	const services = await createFakeServices();
-	seedDocument(services, { title: "Macbeth essay", text: "Ambition drives him.", updatedAt: 2 });
+	seedDocument(services, {
+		title: "Macbeth essay",
+		text: "Ambition drives him.",
+		examSessionId: "exam-1",
+		updatedAt: 2,
+	});
 	seedVocabBar(services, { title: "Volcanoes", updatedAt: 1 });
+	await seedAdultPin(services);
 	await renderScreen(services, () => <LibraryScreen />);
 });
 
@@ -54,6 +61,11 @@ describe("LibraryScreen", () => {
 	it("deletes an item after confirmation", async () => {
 		await pressButtons("Options for Volcanoes", "Delete", "Delete");
 		expect(getListedTitles()).toEqual(["Macbeth essay"]);
+	});
+
+	it("asks for the PIN before deleting an exam script", async () => {
+		await pressButtons("Options for Macbeth essay", "Delete");
+		expect(await screen.findByText("Needed to delete an exam script")).toBeOnTheScreen();
 	});
 
 	it("keeps an item when deletion is cancelled", async () => {
