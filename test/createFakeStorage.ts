@@ -9,6 +9,8 @@ import { FakeSecureStore } from "./fakes/FakeSecureStore";
 
 export const PROFILE_ID = "profile-1";
 
+export type FakeStorage = Awaited<ReturnType<typeof createFakeStorage>>;
+
 export async function openEmptyDatabase() {
 	const { Database } = await initSqlJs();
 	const connection = new Database();

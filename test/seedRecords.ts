@@ -2,16 +2,29 @@ import { insertDocument } from "@/db/repositories/documents";
 import { saveVocabBar } from "@/db/repositories/vocabBars";
 import { insertWorksheet } from "@/db/repositories/worksheets";
 import { saveWorkspace } from "@/db/repositories/workspaces";
+import type { Document } from "@/db/schema/documents";
+import type { VocabBar } from "@/db/schema/vocabBars";
+import type { Worksheet } from "@/db/schema/worksheets";
+import type { Workspace } from "@/db/schema/workspaces";
 import { getItemDirectory } from "@/shared/data/storagePaths";
 import { createBodyColumns, createPlainBody } from "@/shared/text/richText";
 import { TILE_COLOURS } from "@/ui/tokens/colours";
-import { PROFILE_ID } from "./createFakeStorage";
+import { type FakeStorage, PROFILE_ID } from "./createFakeStorage";
 
 const COLOURS = Object.values(TILE_COLOURS);
+const USER_ORIGIN = { origin: "user", libraryItemId: null, libraryItemVersion: null } as const;
+
+function getTileColour(order: number): string {
+	return COLOURS[order % COLOURS.length] ?? TILE_COLOURS.blue;
+}
 
 export function seedDocument(
-	{ database, createId },
-	{ text = "Rock melts.", body = createPlainBody(text), ...columns } = {},
+	{ database, createId }: FakeStorage,
+	{
+		text = "Rock melts.",
+		body = createPlainBody(text),
+		...columns
+	}: Partial<Document & { text: string }> = {},
 ) {
 	const document = {
 		id: createId(),
@@ -29,8 +42,12 @@ export function seedDocument(
 
 /** `tabs` maps each tab's name to its words. */
 export function seedVocabBar(
-	{ database, createId },
-	{ id = createId(), tabs = { Inside: ["magma", "crust"] }, ...columns } = {},
+	{ database, createId }: FakeStorage,
+	{
+		id = createId(),
+		tabs = { Inside: ["magma", "crust"] },
+		...columns
+	}: Partial<VocabBar & { tabs: Record<string, string[]> }> = {},
 ) {
 	const tabRows = Object.entries(tabs).map(([name, words], order) => ({
 		id: createId(),
@@ -38,13 +55,15 @@ export function seedVocabBar(
 		name,
 		words,
 		order,
-		colour: COLOURS[order % COLOURS.length],
+		colour: getTileColour(order),
 	}));
 	const bar = {
 		id,
 		profileId: PROFILE_ID,
 		title: "Volcanoes",
-		origin: "user",
+		...USER_ORIGIN,
+		subject: null,
+		ageBand: null,
 		updatedAt: Date.now(),
 		tabs: tabRows,
 		...columns,
@@ -55,16 +74,23 @@ export function seedVocabBar(
 
 /** Lays `cellTexts` out in a grid, and links the first cell to each of the others. */
 export function seedWorkspace(
-	{ database, createId },
-	{ id = createId(), cellTexts = ["Volcanoes", "Causes"], ...columns } = {},
+	{ database, createId }: FakeStorage,
+	{
+		id = createId(),
+		cellTexts = ["Volcanoes", "Causes"],
+		...columns
+	}: Partial<Workspace & { cellTexts: string[] }> = {},
 ) {
 	const columnCount = Math.ceil(Math.sqrt(cellTexts.length / 2));
 	const cells = cellTexts.map((text, order) => ({
 		id: createId(),
 		workspaceId: id,
-		kind: "text",
+		kind: "text" as const,
 		text,
-		colour: COLOURS[order % COLOURS.length],
+		imagePath: null,
+		imageAspectRatio: null,
+		voiceNoteId: null,
+		colour: getTileColour(order),
 		order,
 		x: (order % columnCount) * 190,
 		y: Math.floor(order / columnCount) * 130,
@@ -72,14 +98,13 @@ export function seedWorkspace(
 		h: 56,
 		locked: false,
 	}));
-	const links = cells
-		.slice(1)
-		.map((cell) => ({ id: createId(), workspaceId: id, fromCellId: cells[0].id, toCellId: cell.id }));
+	const [fromCellId = "", ...toCellIds] = cells.map((cell) => cell.id);
+	const links = toCellIds.map((toCellId) => ({ id: createId(), workspaceId: id, fromCellId, toCellId }));
 	const workspace = {
 		id,
 		profileId: PROFILE_ID,
 		title: "Essay plan",
-		origin: "user",
+		...USER_ORIGIN,
 		updatedAt: Date.now(),
 		cells,
 		links,
@@ -90,8 +115,14 @@ export function seedWorkspace(
 }
 
 export async function seedWorksheet(
-	{ database, createId, fileStore },
-	{ id = createId(), profileId = PROFILE_ID, format = "pdf", bytes = new Uint8Array([1]), ...columns } = {},
+	{ database, createId, fileStore }: FakeStorage,
+	{
+		id = createId(),
+		profileId = PROFILE_ID,
+		format = "pdf",
+		bytes = new Uint8Array([1]),
+		...columns
+	}: Partial<Worksheet & { bytes: Uint8Array }> = {},
 ) {
 	const filePath = `${getItemDirectory(profileId, id)}/original.${format}`;
 	await fileStore.writeBytes(filePath, bytes);

@@ -1,9 +1,15 @@
 import { expect } from "@playwright/test";
+import type { PreviewApp } from "./PreviewApp";
 
 /** Drives the visible editor page, in a document or a PDF answer. */
 export class EditorDriver {
-	constructor(app) {
-		this.app = app;
+	readonly page;
+	readonly frame;
+	readonly textBox;
+	readonly predictor;
+	readonly suggestions;
+
+	constructor(readonly app: PreviewApp) {
 		this.page = app.page;
 		this.frame = app.page.locator('iframe[title="Editor"]:visible').last().contentFrame();
 		this.textBox = this.frame.getByRole("textbox");
@@ -20,7 +26,7 @@ export class EditorDriver {
 	}
 
 	/** Matches `word` with or without a capital. */
-	getSuggestion(word) {
+	getSuggestion(word: string) {
 		return this.suggestions.filter({ hasText: new RegExp(`^${word}$`, "i") });
 	}
 
@@ -30,7 +36,7 @@ export class EditorDriver {
 	}
 
 	/** Types key by key at the caret. */
-	async typeText(text) {
+	async typeText(text: string) {
 		await this.page.keyboard.type(text);
 	}
 
@@ -39,7 +45,7 @@ export class EditorDriver {
 		return (await this.textBox.locator("p, h1, h2, h3").allTextContents()).join("\n");
 	}
 
-	async expectText(expectedText) {
+	async expectText(expectedText: string) {
 		await expect.poll(() => this.getText()).toBe(expectedText);
 	}
 
@@ -48,7 +54,7 @@ export class EditorDriver {
 	}
 
 	/** Pastes `dataByType`, such as `{ "text/plain": "lava" }`, as if another app had copied it. */
-	async pasteData(dataByType) {
+	async pasteData(dataByType: Record<string, string>) {
 		await this.textBox.evaluate((element, entries) => {
 			const clipboardData = new DataTransfer();
 			for (const [type, data] of entries) clipboardData.setData(type, data);
@@ -58,7 +64,7 @@ export class EditorDriver {
 
 	/** Returns the number of writing events of each type. */
 	async getEventCounts() {
-		const rows = await this.app.queryDatabase(
+		const rows = await this.app.queryDatabase<{ type: string; count: number }>(
 			"SELECT type, count(*) AS count FROM writingEvents GROUP BY type",
 		);
 		return Object.fromEntries(rows.map(({ type, count }) => [type, count]));

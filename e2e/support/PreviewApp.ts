@@ -1,12 +1,24 @@
+import type { Page } from "@playwright/test";
+import type { Settings } from "@/shared/settings/settings";
 import { createSettingsStore } from "@/shared/settings/settingsStore";
-import { createFakeStorage, PROFILE_ID } from "@/test/createFakeStorage";
+import { createFakeStorage, type FakeStorage, PROFILE_ID } from "@/test/createFakeStorage";
+
+interface LaunchOptions<SeedResult> {
+	seed?(storage: FakeStorage): SeedResult | Promise<SeedResult>;
+	settings?: Partial<Settings>;
+	parameters?: Record<string, string>;
+}
 
 /** Copies seeded storage into the browser stores that the preview's stand-ins read. */
-async function installStorage(page, previewUrl, { connection, fileStore, keyValueStore }) {
-	const files = [...fileStore.files, ["penlight.db", connection.export()]].map(([path, bytes]) => [
+async function installStorage(
+	page: Page,
+	previewUrl: string,
+	{ connection, fileStore, keyValueStore }: FakeStorage,
+) {
+	const files = [...fileStore.files, ["penlight.db", connection.export()] as const].map(([path, bytes]) => ({
 		path,
-		Buffer.from(bytes).toString("base64"),
-	]);
+		base64: Buffer.from(bytes).toString("base64"),
+	}));
 	// Any same-origin document gives access to the stores without starting the app.
 	await page.goto(`${previewUrl}/metadata.json`);
 	await page.evaluate(
@@ -16,7 +28,7 @@ async function installStorage(page, previewUrl, { connection, fileStore, keyValu
 			request.onupgradeneeded = () => request.result.createObjectStore("files");
 			await new Promise((resolve) => request.addEventListener("success", resolve));
 			const transaction = request.result.transaction("files", "readwrite");
-			for (const [path, base64] of files)
+			for (const { path, base64 } of files)
 				transaction.objectStore("files").put(
 					Uint8Array.from(atob(base64), (character) => character.charCodeAt(0)),
 					path,
@@ -29,15 +41,15 @@ async function installStorage(page, previewUrl, { connection, fileStore, keyValu
 
 /** Drives the preview in one page. */
 export class PreviewApp {
-	constructor(page, previewUrl, parameters) {
-		this.page = page;
-		this.previewUrl = previewUrl;
-		this.parameters = parameters;
-	}
+	constructor(
+		readonly page: Page,
+		readonly previewUrl: string,
+		readonly parameters: Record<string, string>,
+	) {}
 
 	/** Starts a fresh install. `seed` receives storage for the functions in test/seedRecords, and its result is returned. */
-	async launchApp({ seed, settings, parameters } = {}) {
-		let seedResult;
+	async launchApp<SeedResult>({ seed, settings, parameters }: LaunchOptions<SeedResult> = {}) {
+		let seedResult: SeedResult | undefined;
 		if (seed || settings) {
 			const storage = await createFakeStorage();
 			createSettingsStore({ ...storage, regionCode: "GB" }, PROFILE_ID).setState({ ...settings });
@@ -45,50 +57,50 @@ export class PreviewApp {
 			await installStorage(this.page, this.previewUrl, storage);
 		}
 		await this.page.goto(`${this.previewUrl}/?${new URLSearchParams({ ...this.parameters, ...parameters })}`);
-		return seedResult;
+		return seedResult as SeedResult;
 	}
 
 	async restartApp() {
 		await this.page.reload();
 	}
 
-	getButton(name) {
+	getButton(name: string) {
 		return this.page.getByRole("button", { name, exact: true });
 	}
 
 	/** Taps each named button in turn. */
-	async tapButtons(...names) {
+	async tapButtons(...names: string[]) {
 		for (const name of names) await this.getButton(name).tap();
 	}
 
-	async openTab(name) {
+	async openTab(name: string) {
 		await this.page.getByRole("tab", { name }).tap();
 	}
 
 	/** Opens an item from the Library. */
-	async openItem(title) {
+	async openItem(title: string) {
 		await this.page.getByRole("button", { name: `${title}, ` }).tap();
 	}
 
 	/** Returns what a stand-in logged with `recordOutput`. */
-	readOutput(channel) {
-		return this.page.evaluate((name) => window.previewOutput[name] ?? [], channel);
+	readOutput<Entry>(channel: string) {
+		return this.page.evaluate((name) => (window.previewOutput[name] ?? []) as Entry[], channel);
 	}
 
 	async getSpokenTexts() {
-		return (await this.readOutput("speech")).map((utterance) => utterance.text);
+		return (await this.readOutput<{ text: string }>("speech")).map((utterance) => utterance.text);
 	}
 
-	queryDatabase(statement) {
-		return this.page.evaluate((sql) => window.previewDatabase.all(sql), statement);
+	queryDatabase<Row>(statement: string) {
+		return this.page.evaluate((sql) => window.previewDatabase.all<Row>(sql), statement);
 	}
 
-	async openLink(url) {
+	async openLink(url: string) {
 		await this.page.evaluate((link) => window.openPreviewLink(link), url);
 	}
 
 	/** Cuts off the API and reports no network. Bundled assets stay reachable, as on a phone. */
-	async setAirplaneMode(isEnabled) {
+	async setAirplaneMode(isEnabled: boolean) {
 		const apiPattern = `${new URL(this.page.url()).searchParams.get("api")}/**`;
 		if (isEnabled) await this.page.route(apiPattern, (route) => route.abort("internetdisconnected"));
 		else await this.page.unroute(apiPattern);

@@ -1,15 +1,17 @@
-export class FakeKeyValueStore {
-	values = new Map();
+import type { KeyValueStore } from "@/platform/KeyValueStore";
 
-	getString(key) {
+export class FakeKeyValueStore implements KeyValueStore {
+	values = new Map<string, string>();
+
+	getString(key: string) {
 		return this.values.get(key);
 	}
 
-	set(key, value) {
+	set(key: string, value: string) {
 		this.values.set(key, value);
 	}
 
-	remove(key) {
+	remove(key: string) {
 		this.values.delete(key);
 	}
 }

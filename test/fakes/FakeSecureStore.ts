@@ -1,15 +1,15 @@
 export class FakeSecureStore {
-	secrets = new Map();
+	secrets = new Map<string, string>();
 
-	async getSecret(key) {
+	async getSecret(key: string) {
 		return this.secrets.get(key) ?? null;
 	}
 
-	async setSecret(key, secret) {
+	async setSecret(key: string, secret: string) {
 		this.secrets.set(key, secret);
 	}
 
-	async deleteSecret(key) {
+	async deleteSecret(key: string) {
 		this.secrets.delete(key);
 	}
 }

@@ -1,4 +1,5 @@
 import type { FileExporter } from "@/platform/FileExporter";
+import { recordOutput } from "../outputLog";
 
 const URI_SCHEME = "download:";
 
@@ -8,6 +9,7 @@ function getProviderState(): string | null {
 }
 
 function downloadFile(name: string, bytes: Uint8Array): void {
+	recordOutput("exportedFileName", name);
 	const link = document.createElement("a");
 	link.href = URL.createObjectURL(new Blob([bytes.slice()]));
 	link.download = name;
