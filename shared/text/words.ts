@@ -10,6 +10,7 @@ export interface TextSpan extends TextRange {
 
 const WORD_PATTERN = /\p{L}[\p{L}\p{M}]*(?:['’]\p{L}[\p{L}\p{M}]*)*/gu;
 const ALPHANUMERIC_PATTERN = /[\p{L}\p{N}]/u;
+const COUNTED_WORD_PATTERN = /[\p{L}\p{N}]\S*/gu;
 
 /** Finds the words that prediction and spelling work on: runs of letters with inner apostrophes. */
 export function findWords(text: string): TextSpan[] {
@@ -31,5 +32,5 @@ export function hasAlphanumeric(text: string): boolean {
 
 /** Counts as word processors do: each whitespace-separated token that has a letter or a digit. */
 export function countWords(text: string): number {
-	return text.split(/\s+/).filter(hasAlphanumeric).length;
+	return text.match(COUNTED_WORD_PATTERN)?.length ?? 0;
 }

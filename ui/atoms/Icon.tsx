@@ -1,5 +1,5 @@
 import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useColours } from "../theme/theme";
 import type { TextTone } from "./AppText";
 
@@ -13,8 +13,8 @@ interface IconProps {
 	colour?: string;
 }
 
-/** Decorative: the control around it carries the label. */
-export function Icon({ name, size = 24, tone = "text", colour }: IconProps): ReactElement {
+/** Decorative: the control around it carries the label. Memoised, because suggestion tiles render on every key. */
+export const Icon = memo(function Icon({ name, size = 24, tone = "text", colour }: IconProps): ReactElement {
 	const colours = useColours();
 	return <MaterialCommunityIcons aria-hidden name={name} size={size} color={colour ?? colours[tone]} />;
-}
+});

@@ -32,6 +32,11 @@ body {
 	caret-color: var(--text-colour);
 }
 
+/* Containment spares the browser from measuring every other paragraph on each key. */
+.ProseMirror > :where(p) {
+	contain: layout;
+}
+
 p,
 ul,
 ol {

@@ -1,16 +1,22 @@
-import { fireEventAsync, screen } from "@testing-library/react-native";
+import { act, fireEventAsync, screen } from "@testing-library/react-native";
+import { ScrollView } from "react-native";
+import { createStore } from "zustand/vanilla";
 import { createFakeServices } from "@/test/createFakeServices";
 import { fakeAssetReader } from "@/test/fakes/fakeAssetReader";
 import { renderScreen } from "@/test/renderScreen";
 import { PredictorPanel } from "./PredictorPanel";
 
 async function renderPanel(services, isTargetReady = true) {
-	const caretContext = { textBefore: "Once upon a ti", textAfter: "", hasSelection: false };
+	const caretStore = createStore(() => ({
+		textBefore: "Once upon a ti",
+		textAfter: "",
+		hasSelection: false,
+	}));
 	const props = {
 		target: {
-			getCaretContext: () => caretContext,
+			getCaretContext: caretStore.getState,
 			getText: () => "",
-			subscribe: () => () => {},
+			subscribe: caretStore.subscribe,
 			insertText: jest.fn(),
 		},
 		recordEvent: jest.fn(),
@@ -20,7 +26,7 @@ async function renderPanel(services, isTargetReady = true) {
 	await fireEventAsync(screen.getByTestId("predictor-area"), "layout", {
 		nativeEvent: { layout: { width: 390, height: 640 } },
 	});
-	return props;
+	return { ...props, caretStore };
 }
 
 async function pressButtons(...names) {
@@ -43,6 +49,22 @@ describe("PredictorPanel", () => {
 		expect(recordEvent.mock.calls).toEqual([["word_previewed"]]);
 		expect(target.insertText).not.toHaveBeenCalled();
 	});
+
+	it.each([
+		{ offsetY: 40, expectedCallCount: 1 },
+		{ offsetY: 0, expectedCallCount: 0 },
+	])(
+		"calls scrollTo $expectedCallCount times on a key at offset $offsetY",
+		async ({ offsetY, expectedCallCount }) => {
+			const { caretStore } = await renderPanel(await createFakeServices());
+			await fireEventAsync.scroll(await screen.findByLabelText("Suggestions", {}, { timeout: 10_000 }), {
+				nativeEvent: { contentOffset: { x: 0, y: offsetY } },
+			});
+			ScrollView.prototype.scrollTo.mockClear();
+			await act(async () => caretStore.setState({ textBefore: "Once upon a tim" }));
+			expect(ScrollView.prototype.scrollTo).toHaveBeenCalledTimes(expectedCallCount);
+		},
+	);
 
 	it("reads no language data before the editor is ready", async () => {
 		const readBytes = jest.fn();

@@ -48,9 +48,11 @@ export function SuggestionTiles({
 	}));
 	const { isSingleRow, rows, visibleCount } = layOutTiles(tiles, viewport, getWordTileHeight(fontScale));
 	const scrollViewRef = useRef<ScrollView>(null);
+	const isScrolledRef = useRef(false);
 	useEffect(() => {
 		if (suggestions.length === 0) return;
-		scrollViewRef.current?.scrollTo({ x: 0, y: 0, animated: false });
+		if (isScrolledRef.current) scrollViewRef.current?.scrollTo({ x: 0, y: 0, animated: false });
+		isScrolledRef.current = false;
 		predictor.setVisibleCount(visibleCount);
 	}, [predictor, suggestions, visibleCount]);
 
@@ -70,6 +72,9 @@ export function SuggestionTiles({
 			showsHorizontalScrollIndicator={false}
 			alwaysBounceVertical={false}
 			persistentScrollbar
+			onScroll={({ nativeEvent: { contentOffset } }) => {
+				isScrolledRef.current = contentOffset.x > 0 || contentOffset.y > 0;
+			}}
 			contentContainerStyle={styles.tiles}
 		>
 			{rows.map((row) => (
