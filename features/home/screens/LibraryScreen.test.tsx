@@ -1,12 +1,14 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { act, screen, userEvent } from "@testing-library/react-native";
 import { createFakeServices } from "@/test/createFakeServices";
 import { renderScreen } from "@/test/renderScreen";
 import { seedAdultPin } from "@/test/seedAdultPin";
 import { seedDocument, seedVocabBar } from "@/test/seedRecords";
 import { LibraryScreen } from "./LibraryScreen";
 
+let services;
+
 beforeEach(async () => {
-	const services = await createFakeServices();
+	services = await createFakeServices();
 	seedDocument(services, {
 		title: "Macbeth essay",
 		text: "Ambition drives him.",
@@ -38,6 +40,12 @@ describe("LibraryScreen", () => {
 		await pressButtons("Search");
 		await userEvent.paste(screen.getByLabelText("Search titles and words"), "ambition");
 		expect(getListedTitles()).toEqual(["Macbeth essay"]);
+	});
+
+	it("closes the search on Android's Back button", async () => {
+		await pressButtons("Search");
+		await act(async () => services.backButton.pressBack());
+		expect(screen.queryByLabelText("Search titles and words")).toBeNull();
 	});
 
 	it("renames an item", async () => {

@@ -1,9 +1,7 @@
-import { useIsFocused } from "@react-navigation/native";
 import { type ReactElement, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, View } from "react-native";
 import type { ItemSummary } from "@/db/repositories/items";
-import { useBackButton } from "@/platform/useBackButton";
 import { ItemRow } from "@/shared/items/ItemRow";
 import { Button } from "@/ui/atoms/Button";
 import { IconButton } from "@/ui/atoms/IconButton";
@@ -11,13 +9,13 @@ import { ChipGroup } from "@/ui/molecules/ChipGroup";
 import { EmptyState } from "@/ui/molecules/EmptyState";
 import type { MenuAction } from "@/ui/molecules/MenuSheet";
 import { Screen } from "@/ui/molecules/Screen";
-import { SearchField } from "@/ui/molecules/SearchField";
 import { TabHeader } from "@/ui/molecules/TabHeader";
 import { useColours } from "@/ui/theme/theme";
 import { TILE_COLOURS } from "@/ui/tokens/colours";
 import { type CreateActions, CreateTiles } from "../components/CreateTiles";
 import { EmptyLibrary } from "../components/EmptyLibrary";
 import { ItemMenu } from "../components/ItemMenu";
+import { LibrarySearchField } from "../components/LibrarySearchField";
 import { type TypeFilter, useLibraryItems } from "../hooks/useLibraryItems";
 import { styles } from "./LibraryScreen.styles";
 
@@ -29,6 +27,8 @@ interface LibraryScreenProps extends CreateActions {
 }
 
 const TYPE_FILTERS: TypeFilter[] = ["all", "document", "workspace", "vocabBar", "worksheet"];
+/** Every mounted row renders again on each search key and on each return to the Library. */
+const MOUNTED_SCREEN_COUNT = 7;
 
 export function LibraryScreen({
 	onOpenItem,
@@ -41,7 +41,6 @@ export function LibraryScreen({
 	const { items, isLibraryEmpty, query, setQuery, typeFilter, setTypeFilter } = useLibraryItems();
 	const [menu, setMenu] = useState<{ item: ItemSummary; isVisible: boolean } | null>(null);
 	const isSearching = query !== null;
-	useBackButton(useIsFocused() && isSearching, () => setQuery(null));
 
 	function clearFilters(): void {
 		setQuery(null);
@@ -67,12 +66,13 @@ export function LibraryScreen({
 				<FlatList
 					data={items}
 					keyExtractor={(item) => item.id}
+					windowSize={MOUNTED_SCREEN_COUNT}
 					keyboardShouldPersistTaps="handled"
 					contentContainerStyle={styles.list}
 					ListHeaderComponent={
 						<View style={styles.listHeader}>
 							{isSearching ? (
-								<SearchField label={t("searchLabel")} query={query} onChange={setQuery} autoFocus />
+								<LibrarySearchField query={query} onChange={setQuery} />
 							) : (
 								<CreateTiles {...createActions} />
 							)}
