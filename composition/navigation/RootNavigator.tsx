@@ -1,12 +1,11 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import type { ReactElement } from "react";
+import type { ComponentType, ReactElement } from "react";
 import { useReducedMotion } from "react-native-reanimated";
 import { BackupScreen } from "@/features/account/screens/BackupScreen";
 import { SignInCodeScreen } from "@/features/account/screens/SignInCodeScreen";
 import { SignInEmailScreen } from "@/features/account/screens/SignInEmailScreen";
 import { AdultPinScreen } from "@/features/adult/screens/AdultPinScreen";
 import { LearnersScreen } from "@/features/adult/screens/LearnersScreen";
-import { AnalyticsScreen } from "@/features/analytics/screens/AnalyticsScreen";
 import { useLibraryLinks } from "@/features/resources/hooks/useLibraryLinks";
 import { BarResourcesScreen } from "@/features/resources/screens/BarResourcesScreen";
 import { ResourcePreviewScreen } from "@/features/resources/screens/ResourcePreviewScreen";
@@ -14,17 +13,22 @@ import { AboutScreen } from "@/features/settings/screens/AboutScreen";
 import { ColourSettingsScreen } from "@/features/settings/screens/ColourSettingsScreen";
 import { FontSettingsScreen } from "@/features/settings/screens/FontSettingsScreen";
 import { MyWordsScreen } from "@/features/spelling/screens/MyWordsScreen";
-import { VocabBarEditorScreen } from "@/features/vocabulary/screens/VocabBarEditorScreen";
 import type { RootRoutes } from "@/shared/navigation/routes";
 import { useAllowedTools } from "@/shared/tools/AllowedToolsContext";
 import { DocumentScreen } from "../document/DocumentScreen";
 import { ExamRoute } from "../exam/ExamRoute";
 import { ExamSetupRoute } from "../exam/ExamSetupRoute";
 import { ReaderScreen } from "../reader/ReaderScreen";
-import { WorkspaceRoute } from "../workspace/WorkspaceRoute";
 import { TabNavigator } from "./TabNavigator";
 
 const Stack = createNativeStackNavigator<RootRoutes>();
+
+// These screens and their chart and sorting libraries are evaluated on first use, and not at start-up.
+const loadAnalyticsScreen = (): ComponentType =>
+	require("@/features/analytics/screens/AnalyticsScreen").AnalyticsScreen;
+const loadVocabBarEditorScreen = (): ComponentType =>
+	require("@/features/vocabulary/screens/VocabBarEditorScreen").VocabBarEditorScreen;
+const loadWorkspaceRoute = (): ComponentType => require("../workspace/WorkspaceRoute").WorkspaceRoute;
 
 /** During an exam only the Exam route exists, so no gesture, link or action can reach another screen. */
 export function RootNavigator(): ReactElement {
@@ -45,9 +49,13 @@ export function RootNavigator(): ReactElement {
 					<Stack.Screen name="Tabs" component={TabNavigator} />
 					<Stack.Screen name="Document" component={DocumentScreen} />
 					{/* The iOS back swipe would compete with panning the canvas. */}
-					<Stack.Screen name="Workspace" component={WorkspaceRoute} options={{ gestureEnabled: false }} />
+					<Stack.Screen
+						name="Workspace"
+						getComponent={loadWorkspaceRoute}
+						options={{ gestureEnabled: false }}
+					/>
 					<Stack.Screen name="Reader" component={ReaderScreen} options={{ gestureEnabled: false }} />
-					<Stack.Screen name="VocabBarEditor" component={VocabBarEditorScreen} />
+					<Stack.Screen name="VocabBarEditor" getComponent={loadVocabBarEditorScreen} />
 					<Stack.Screen name="BarResources" component={BarResourcesScreen} />
 					<Stack.Screen name="ResourcePreview" component={ResourcePreviewScreen} />
 					<Stack.Screen name="FontSettings" component={FontSettingsScreen} />
@@ -59,7 +67,7 @@ export function RootNavigator(): ReactElement {
 					<Stack.Screen name="Backup" component={BackupScreen} />
 					<Stack.Screen name="SignInEmail" component={SignInEmailScreen} />
 					<Stack.Screen name="SignInCode" component={SignInCodeScreen} />
-					<Stack.Screen name="Analytics" component={AnalyticsScreen} />
+					<Stack.Screen name="Analytics" getComponent={loadAnalyticsScreen} />
 					<Stack.Screen name="ExamSetup" component={ExamSetupRoute} />
 				</Stack.Group>
 			)}

@@ -1,3 +1,5 @@
+// The navigator requires this screen on first use. Importing it here keeps its compilation out of the test timeout.
+import "@/features/vocabulary/screens/VocabBarEditorScreen";
 import { act, screen, userEvent } from "@testing-library/react-native";
 import { createFakeServices } from "@/test/createFakeServices";
 import { renderApp } from "@/test/renderApp";
