@@ -7,9 +7,11 @@ import { bridge } from "../bridge";
 import { listTextBlocks, type PositionRange } from "../documentText";
 import {
 	DISABLED_STATE,
+	findUnderlines,
 	getDocumentRange,
 	getIssueState,
 	ISSUE_STATE_FIELD,
+	type IssueState,
 	issuesKey,
 	listUnderlines,
 	updateIssueState,
@@ -25,7 +27,16 @@ interface Chunk {
 	sent: PositionRange;
 }
 
+interface Reply {
+	chunk: Chunk;
+	issues: LocatedIssue[];
+}
+
 const CHUNK_LENGTH = 400;
+/** Text this close to the caret is likely to be in view, so it is checked first. */
+const NEARBY_LENGTH = 1200;
+/** A redraw costs time in proportion to the document, so replies about distant text share one. */
+const MAX_REPLIES_PER_REDRAW = 20;
 const NEIGHBOUR_LENGTH = 40;
 const CONTEXT_LENGTH = 150;
 /** The pause before each request leaves the app's thread free for keystrokes. */
@@ -36,20 +47,19 @@ const TYPING_PAUSE_MS = 1000;
 // Shared by successive editors, so that a late reply for one is not applied to the next.
 let lastRequestId = 0;
 
-/** Returns the parts of `ranges` within CHUNK_LENGTH of `position`. */
+/** Returns the parts of `ranges` within NEARBY_LENGTH of `position`. */
 function clipRanges(ranges: PositionRange[], position: number): PositionRange[] {
-	const from = position - CHUNK_LENGTH;
-	const to = position + CHUNK_LENGTH;
+	const from = position - NEARBY_LENGTH;
+	const to = position + NEARBY_LENGTH;
 	return ranges
 		.filter((range) => range.to > from && range.from < to)
 		.map((range) => ({ from: Math.max(range.from, from), to: Math.min(range.to, to) }));
 }
 
 /** Returns the next text to check. No part of it reaches into the word being typed. */
-function findNextChunk(state: EditorState, isTyping: boolean): Chunk | null {
-	const { uncheckedRanges, typingRange } = getIssueState(state);
+function findNextChunk(state: EditorState, dueRanges: PositionRange[]): Chunk | null {
+	const { typingRange } = getIssueState(state);
 	const bounds = getDocumentRange(state.doc);
-	const dueRanges = isTyping ? clipRanges(uncheckedRanges, state.selection.head) : uncheckedRanges;
 	const [range] = typingRange ? subtractRange(dueRanges, widenRange(typingRange, 1, bounds)) : dueRanges;
 	if (!range) return null;
 	if (typingRange && range.from < typingRange.from) bounds.to = typingRange.from;
@@ -69,8 +79,7 @@ function getAlignedText(doc: Node, range: PositionRange): string {
 	);
 }
 
-function applyIssues(view: EditorView, chunk: Chunk, issues: LocatedIssue[]): void {
-	const { underlines, uncheckedRanges } = getIssueState(view.state);
+function addReply(doc: Node, state: IssueState, { chunk, issues }: Reply): IssueState {
 	const newUnderlines = issues.map(({ start, end, kind, key }) =>
 		Decoration.inline(
 			chunk.sent.from + start,
@@ -79,16 +88,16 @@ function applyIssues(view: EditorView, chunk: Chunk, issues: LocatedIssue[]): vo
 			{ kind, key },
 		),
 	);
-	updateIssueState(view, {
-		underlines: underlines
-			.remove(listUnderlines(view.state, chunk.checked))
-			.add(view.state.doc, newUnderlines),
-		uncheckedRanges: subtractRange(uncheckedRanges, chunk.unchecked),
-	});
+	return {
+		...state,
+		underlines: state.underlines.remove(findUnderlines(state, chunk.checked)).add(doc, newUnderlines),
+		uncheckedRanges: subtractRange(state.uncheckedRanges, chunk.unchecked),
+	};
 }
 
 function runChecks(view: EditorView): PluginView {
-	let request: { id: number; chunk: Chunk } | null = null;
+	let request: { id: number; chunk: Chunk; isNearby: boolean } | null = null;
+	let pendingReplies: Reply[] = [];
 	let requestTimer: ReturnType<typeof setTimeout> | undefined;
 	let isCountRequested = false;
 	let isTyping = false;
@@ -102,12 +111,26 @@ function runChecks(view: EditorView): PluginView {
 			requestTimer ??= setTimeout(sendNextRequest, REQUEST_DELAY_MS);
 	}
 
+	function applyPendingReplies(): void {
+		if (pendingReplies.length === 0) return;
+		let issueState = getIssueState(view.state);
+		for (const reply of pendingReplies.splice(0)) issueState = addReply(view.state.doc, issueState, reply);
+		updateIssueState(view, issueState);
+	}
+
 	function sendNextRequest(): void {
 		requestTimer = undefined;
-		const chunk = findNextChunk(view.state, isTyping && !isCountRequested);
+		const unansweredRanges = pendingReplies.reduce(
+			(ranges, reply) => subtractRange(ranges, reply.chunk.unchecked),
+			getIssueState(view.state).uncheckedRanges,
+		);
+		const nearbyChunk = findNextChunk(view.state, clipRanges(unansweredRanges, view.state.selection.head));
+		const isDistantTextDue = !isTyping || isCountRequested;
+		const chunk = nearbyChunk ?? (isDistantTextDue ? findNextChunk(view.state, unansweredRanges) : null);
+		if (!chunk) applyPendingReplies();
 		if (chunk) {
 			const { checked, sent } = chunk;
-			request = { id: ++lastRequestId, chunk };
+			request = { id: ++lastRequestId, chunk, isNearby: chunk === nearbyChunk };
 			bridge.send({
 				type: "spellingCheckRequested",
 				requestId: request.id,
@@ -123,14 +146,17 @@ function runChecks(view: EditorView): PluginView {
 	const unsubscribe = bridge.subscribeAll({
 		setSpellingEnabled: ({ isEnabled }) => {
 			request = null;
+			pendingReplies = [];
 			const uncheckedRanges = [getDocumentRange(view.state.doc)];
 			updateIssueState(view, isEnabled ? { isEnabled, uncheckedRanges } : DISABLED_STATE);
 		},
 		setSpellingIssues: ({ requestId, issues }) => {
 			if (request?.id !== requestId) return;
-			const { chunk } = request;
+			const { chunk, isNearby } = request;
 			request = null;
-			applyIssues(view, chunk, issues);
+			pendingReplies.push({ chunk, issues });
+			if (isNearby || pendingReplies.length === MAX_REPLIES_PER_REDRAW) applyPendingReplies();
+			scheduleRequest();
 		},
 		countSpellingIssues: () => {
 			isCountRequested = true;
@@ -143,9 +169,13 @@ function runChecks(view: EditorView): PluginView {
 			if (view.state.doc !== previousState.doc) {
 				// An edit makes the reply's offsets stale. The chunk stays unchecked, so it is requested again.
 				request = null;
+				pendingReplies = [];
 				isTyping = true;
 				endTypingAfterPause();
 			}
+			// A pending reply may still report a word that the writer has just accepted.
+			if (getIssueState(view.state).underlines !== getIssueState(previousState).underlines)
+				pendingReplies = [];
 			scheduleRequest();
 		},
 		destroy: () => {

@@ -36,12 +36,14 @@ export function getDocumentRange(doc: Node): PositionRange {
 	return { from: 0, to: doc.content.size };
 }
 
+/** Returns the underlines that start inside `range`, in any order. */
+export function findUnderlines({ underlines }: IssueState, range: PositionRange): Decoration[] {
+	return underlines.find(range.from, range.to).filter(({ from }) => from >= range.from && from < range.to);
+}
+
 /** Lists the underlines that start inside `range`, in document order. */
 export function listUnderlines(state: EditorState, range = getDocumentRange(state.doc)): Decoration[] {
-	return getIssueState(state)
-		.underlines.find(range.from, range.to)
-		.filter(({ from }) => from >= range.from && from < range.to)
-		.sort((first, second) => first.from - second.from);
+	return findUnderlines(getIssueState(state), range).sort((first, second) => first.from - second.from);
 }
 
 /** Includes a trailing apostrophe or hyphen, after which the word may continue. */

@@ -98,6 +98,19 @@ describe("check requests", () => {
 		expect(getUnderlinedWords()).toEqual(["zed"]);
 	});
 
+	test("start near the caret", () => {
+		const page = new EditorPageDriver({ text: `Introduction. ${LONG_TEXT}|` });
+		const [firstRequest] = runCommands(page, { type: "setSpellingEnabled", isEnabled: true });
+		expect(firstRequest.text).not.toContain("Introduction");
+	});
+
+	test("about distant text share a redraw", () => {
+		const page = new EditorPageDriver({ text: LONG_TEXT });
+		const dispatch = jest.spyOn(page.view, "dispatch");
+		const requests = runCommands(page, { type: "setSpellingEnabled", isEnabled: true });
+		expect(dispatch.mock.calls.length).toBeLessThan(requests.length / 2);
+	});
+
 	test("cover only the text around an edit", () => {
 		const page = openCheckedPage({ text: LONG_TEXT });
 		page.typeText(" lava ");
@@ -127,6 +140,13 @@ describe("a review", () => {
 		runCommands(page, START_REVIEW, { type: "skipSelectedWord" }, REPLACE_WORD);
 		expect(page.getEvents("spellingWordSelected").map(({ word }) => word.text)).toEqual(["zip", "zap"]);
 		expect(page.getEvents("spellingReviewFinished")).toMatchObject([{ issueCount: 1 }]);
+	});
+
+	test("starts at the first error when the end was checked first", () => {
+		const page = new EditorPageDriver({ text: `zip ${LONG_TEXT}|` });
+		page.sendCommand({ type: "setSpellingEnabled", isEnabled: true });
+		runCommands(page, START_REVIEW);
+		expect(page.getEvents("spellingWordSelected").map(({ word }) => word.text)).toEqual(["zip"]);
 	});
 
 	test("accepts every use of a word at once", () => {

@@ -68,13 +68,14 @@ class WordSelector implements PluginView {
 		for (const cleanUp of this.cleanups) cleanUp();
 	}
 
-	/** With no underline ahead, the review waits until all text has been checked. */
+	/** Waits until the text up to the next underline has been checked or, with no underline ahead, all text. */
 	private advanceReview(position: number): void {
 		const { state } = this.view;
 		const { isEnabled, uncheckedRanges } = getIssueState(state);
 		const remaining = listUnderlines(state, { from: position, to: state.doc.content.size });
 		if (remaining[0]) {
 			const { from, to, spec: issue } = remaining[0];
+			if (uncheckedRanges.some((range) => range.to > position && range.from < from)) return;
 			this.reviewPosition = from + 1;
 			this.selectWord({ from, to, issue, resumePosition: to }, to, remaining.length);
 		} else if (isEnabled && uncheckedRanges.length === 0) {
