@@ -1,6 +1,7 @@
 import type { Lexicon } from "@/shared/lexicon/Lexicon";
 import { writeSections } from "@/shared/lexicon/sectionFile";
 import { TOPIC_DIMENSION_COUNT, TOPIC_MODEL_LAYOUT, TOPIC_VECTOR_SCALE } from "@/shared/lexicon/TopicModel";
+import { clampNumber } from "@/shared/math/clampNumber";
 import { normaliseWord } from "@/shared/text/words";
 import type { Corpus } from "./corpus";
 
@@ -116,7 +117,7 @@ export function buildTopicModel(corpus: Corpus, lexicon: Lexicon): Uint8Array {
 	return writeSections(TOPIC_MODEL_LAYOUT, {
 		wordIds,
 		vectors: Int8Array.from(components, (value) =>
-			Math.max(-127, Math.min(127, Math.round(value * TOPIC_VECTOR_SCALE))),
+			clampNumber(Math.round(value * TOPIC_VECTOR_SCALE), -127, 127),
 		),
 	});
 }

@@ -1,5 +1,6 @@
 import { i18next } from "@/locales/i18n";
-import { MAX_TITLE_LENGTHS, truncateText } from "../items/titles";
+import { MAX_TITLE_LENGTHS } from "../items/titles";
+import { truncateText } from "../text/truncateText";
 import type { FileFormat } from "./fileFormats";
 
 // File systems allow 255 bytes, and a UTF-16 unit takes up to 3 bytes in UTF-8.

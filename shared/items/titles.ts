@@ -1,4 +1,5 @@
 import type { ItemType } from "@/db/repositories/items";
+import { truncateText } from "../text/truncateText";
 
 export const MAX_TITLE_LENGTHS: Record<ItemType, number> = {
 	document: 120,
@@ -6,14 +7,6 @@ export const MAX_TITLE_LENGTHS: Record<ItemType, number> = {
 	vocabBar: 60,
 	worksheet: 120,
 };
-
-/** Shortens `text` to `maxLength` UTF-16 units without splitting a surrogate pair. */
-export function truncateText(text: string, maxLength: number): string {
-	return text
-		.slice(0, maxLength)
-		.replace(/[\uD800-\uDBFF]$/, "")
-		.trimEnd();
-}
 
 /** Appends `suffix`, shortening `title` so that the result stays within the type's limit. */
 export function appendTitleSuffix(title: string, suffix: string, type: ItemType): string {

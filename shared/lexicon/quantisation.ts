@@ -1,3 +1,5 @@
+import { clampNumber } from "../math/clampNumber";
+
 const STEPS_PER_NAT = 12;
 const MAX_COST = 255;
 
@@ -7,7 +9,7 @@ const PROBABILITIES_BY_COST = Float64Array.from({ length: MAX_COST + 1 }, (_, co
 
 /** Stores a probability in one byte as a cost: its scaled negative logarithm. The floor is about 6e-10. */
 export function encodeProbability(probability: number): number {
-	return Math.max(0, Math.min(MAX_COST, Math.round(-Math.log(probability) * STEPS_PER_NAT)));
+	return clampNumber(Math.round(-Math.log(probability) * STEPS_PER_NAT), 0, MAX_COST);
 }
 
 export function decodeProbability(cost = MAX_COST): number {

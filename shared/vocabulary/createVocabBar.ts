@@ -1,7 +1,7 @@
 import { VOCAB_BAR_LIMITS, type VocabBarFile } from "@/api/contract/library";
 import { saveVocabBar } from "@/db/repositories/vocabBars";
 import type { PlatformServices } from "@/platform/PlatformServices";
-import { truncateText } from "../items/titles";
+import { truncateText } from "../text/truncateText";
 import {
 	cleanEntry,
 	getDefaultTabColour,

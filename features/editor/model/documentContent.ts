@@ -1,5 +1,6 @@
 import type { RichTextNode } from "@/db/schema/richText";
-import { MAX_TITLE_LENGTHS, truncateText } from "@/shared/items/titles";
+import { MAX_TITLE_LENGTHS } from "@/shared/items/titles";
+import { truncateText } from "@/shared/text/truncateText";
 
 /** Returns the first line that has any text, within the title limit, or null when there is none. */
 export function deriveTitle(plainText: string): string | null {

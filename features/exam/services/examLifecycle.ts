@@ -6,8 +6,9 @@ import type { ExamSession } from "@/db/schema/examSessions";
 import { i18next } from "@/locales/i18n";
 import type { PlatformServices } from "@/platform/PlatformServices";
 import { copyItem } from "@/shared/items/copyItem";
-import { MAX_TITLE_LENGTHS, truncateText } from "@/shared/items/titles";
+import { MAX_TITLE_LENGTHS } from "@/shared/items/titles";
 import { createBodyColumns, createPlainBody } from "@/shared/text/richText";
+import { truncateText } from "@/shared/text/truncateText";
 import { type ExamSetup, normaliseSetup } from "../model/examSetup";
 
 const UNANSWERED_COLUMNS = { fieldValues: {}, answerBoxes: [], writtenFieldNames: [], readingPosition: null };

@@ -35,7 +35,8 @@ export interface PanelArea {
  */
 export type PanelLayout = "full" | "row" | "beside";
 
-function clampValue(value: number, min: number, max: number): number {
+/** Returns `max` when it is below `min`, because the panel must fit an area of any size. */
+function clampToFit(value: number, min: number, max: number): number {
 	"worklet";
 	return Math.min(Math.max(value, min), max);
 }
@@ -66,7 +67,7 @@ export function getPanelLayout(area: PanelArea): PanelLayout {
 function clampHeight(height: number, area: PanelArea): number {
 	"worklet";
 	const maxHeight = Math.min(getFullHeight(MAX_ROW_COUNT, area), getAvailableHeight(area));
-	return clampValue(height, getFullHeight(1, area), maxHeight);
+	return clampToFit(height, getFullHeight(1, area), maxHeight);
 }
 
 /** Returns the nearest frame that is inside `area` and leaves room for the caret's line. */
@@ -74,16 +75,16 @@ export function clampFrame(frame: Rectangle, area: PanelArea): Rectangle {
 	"worklet";
 	const layout = getPanelLayout(area);
 	const maxWidth = layout === "beside" ? area.width / 2 : area.width - 2 * AREA_MARGIN;
-	const w = clampValue(layout === "full" ? frame.w : MAX_WIDTH, MIN_WIDTH, Math.min(MAX_WIDTH, maxWidth));
-	const x = clampValue(layout === "beside" ? area.width : frame.x, AREA_MARGIN, area.width - AREA_MARGIN - w);
+	const w = clampToFit(layout === "full" ? frame.w : MAX_WIDTH, MIN_WIDTH, Math.min(MAX_WIDTH, maxWidth));
+	const x = clampToFit(layout === "beside" ? area.width : frame.x, AREA_MARGIN, area.width - AREA_MARGIN - w);
 	if (layout === "full") {
 		const h = clampHeight(frame.h, area);
-		return { x, y: clampValue(frame.y, HANDLE_OVERHANG, area.height - AREA_MARGIN - h), w, h };
+		return { x, y: clampToFit(frame.y, HANDLE_OVERHANG, area.height - AREA_MARGIN - h), w, h };
 	}
 	// A row keeps to the top or bottom edge, so that the little space left for text is in one piece.
 	const h = getRowHeight(area);
 	const freeHeight = area.height - h;
-	const margin = clampValue(freeHeight - area.lineHeight, 0, PANEL_PADDING);
+	const margin = clampToFit(freeHeight - area.lineHeight, 0, PANEL_PADDING);
 	return { x, y: frame.y < freeHeight / 2 ? margin : freeHeight - margin, w, h };
 }
 

@@ -1,3 +1,5 @@
+import { clampNumber } from "@/shared/math/clampNumber";
+
 /** The worksheet's share of the split: the initial value, and the values that a tap on the divider steps through. */
 export const DEFAULT_SPLIT_FRACTION = 0.45;
 const SPLIT_PRESETS = [0.3, DEFAULT_SPLIT_FRACTION, 0.65] as const;
@@ -25,11 +27,11 @@ interface SplitLayout {
 /** When height is short, as with the keyboard up, the worksheet gives up its controls but keeps room for the question. */
 export function getSplitLayout({ width, height, isSideBySide, fraction }: SplitOptions): SplitLayout {
 	if (isSideBySide) {
-		const worksheetSize = Math.max(MIN_WORKSHEET_WIDTH, Math.min(width * fraction, width - MIN_PAGE_WIDTH));
+		const worksheetSize = clampNumber(width * fraction, MIN_WORKSHEET_WIDTH, width - MIN_PAGE_WIDTH);
 		return { worksheetSize, hasControls: height >= MIN_WORKSHEET_HEIGHT };
 	}
 	const requestedHeight = Math.max(MIN_WORKSHEET_HEIGHT, height * fraction);
-	const worksheetSize = Math.max(MIN_QUESTION_HEIGHT, Math.min(requestedHeight, height - MIN_PAGE_HEIGHT));
+	const worksheetSize = clampNumber(requestedHeight, MIN_QUESTION_HEIGHT, height - MIN_PAGE_HEIGHT);
 	return { worksheetSize, hasControls: worksheetSize >= MIN_WORKSHEET_HEIGHT };
 }
 

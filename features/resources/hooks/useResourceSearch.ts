@@ -1,6 +1,6 @@
 import { useFocusEffect } from "@react-navigation/native";
 import { keepPreviousData, useInfiniteQuery } from "@tanstack/react-query";
-import { useCallback, useEffect, useState } from "react";
+import { useCallback, useState } from "react";
 import { createApiClient } from "@/api/client";
 import {
 	type AgeBand,
@@ -11,7 +11,7 @@ import {
 } from "@/api/contract/library";
 import { searchLibrary } from "@/api/library";
 import { usePlatform } from "@/platform/PlatformContext";
-import { truncateText } from "@/shared/items/titles";
+import { useDebouncedQuery } from "@/shared/data/useDebouncedQuery";
 import { useConnectionChange } from "./useConnectionChange";
 
 export interface ResourceFilters {
@@ -32,8 +32,6 @@ export interface ResourceSearch {
 	loadNextPage(): void;
 }
 
-const SEARCH_DEBOUNCE_MS = 250;
-
 export function useResourceSearch(): ResourceSearch {
 	const { apiUrl } = usePlatform();
 	const [filters, setFilters] = useState<ResourceFilters>({
@@ -43,13 +41,8 @@ export function useResourceSearch(): ResourceSearch {
 		ageBand: undefined,
 	});
 	const { text, type, subject, ageBand } = filters;
-	const [debouncedText, setDebouncedText] = useState("");
-	useEffect(() => {
-		const timer = setTimeout(() => setDebouncedText(text), SEARCH_DEBOUNCE_MS);
-		return () => clearTimeout(timer);
-	}, [text]);
 
-	const query = { type, subject, ageBand, q: truncateText(debouncedText.trim(), MAX_LIBRARY_QUERY_LENGTH) };
+	const query = { type, subject, ageBand, q: useDebouncedQuery(text, MAX_LIBRARY_QUERY_LENGTH) };
 	const { data, status, isFetching, hasNextPage, refetch, fetchNextPage } = useInfiniteQuery({
 		queryKey: ["libraryItems", query],
 		queryFn: ({ pageParam, signal }) =>

@@ -1,5 +1,6 @@
 import { type RefObject, useCallback, useEffect, useRef, useState } from "react";
 import { useWindowDimensions, type View } from "react-native";
+import { clampNumber } from "@/shared/math/clampNumber";
 import { useSettings } from "@/shared/settings/useSettings";
 import { SPACING } from "@/ui/tokens/layout";
 import type { SpellingEditor } from "../model/SpellingEditor";
@@ -21,7 +22,7 @@ export function useSheetPlacement(editor: SpellingEditor, isSheetOpen: boolean):
 	const pageRef = useRef<View>(null);
 	const [pageTop, setPageTop] = useState(0);
 	const availableHeight = height - pageTop - lineHeight - SPACING.xl;
-	const maxHeight = Math.min(Math.max(availableHeight, SHEET_HEIGHT_RANGE.min), SHEET_HEIGHT_RANGE.max);
+	const maxHeight = clampNumber(availableHeight, SHEET_HEIGHT_RANGE.min, SHEET_HEIGHT_RANGE.max);
 	const sheetTop = height - maxHeight - pageTop;
 
 	const measurePage = useCallback(

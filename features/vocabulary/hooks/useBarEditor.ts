@@ -7,8 +7,8 @@ import { usePlatform } from "@/platform/PlatformContext";
 import type { Autosave } from "@/shared/autosave/Autosave";
 import { useAutosave } from "@/shared/autosave/useAutosave";
 import { deleteItem } from "@/shared/items/deleteItem";
-import { truncateText } from "@/shared/items/titles";
 import { useProfileId } from "@/shared/profiles/ProfileProvider";
+import { truncateText } from "@/shared/text/truncateText";
 import { cleanEntry, getDefaultTabColour } from "@/shared/vocabulary/barContent";
 import { applyBarEdit, type BarDraft, type BarEdit, type DraftTab, hasContent } from "../model/barDraft";
 

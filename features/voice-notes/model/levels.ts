@@ -1,3 +1,5 @@
+import { clampNumber } from "@/shared/math/clampNumber";
+
 const LEVEL_BAR_COUNT = 40;
 
 // Room noise on a phone's microphone is around this level.
@@ -5,7 +7,7 @@ const SILENCE_DB = -55;
 
 /** Maps dBFS to a level from 0 to 1. */
 export function normaliseLevel(levelDb: number): number {
-	return Math.max(0, Math.min(1, 1 - levelDb / SILENCE_DB));
+	return clampNumber(1 - levelDb / SILENCE_DB, 0, 1);
 }
 
 /** Returns the newest levels, one per bar, so that the meter scrolls from right to left. */

@@ -1,6 +1,7 @@
 import { createStore } from "zustand/vanilla";
 import type { ActiveRecording, AudioRecorder } from "@/platform/AudioRecorder";
 import type { AudioClient, AudioFocus } from "@/shared/audio/AudioFocus";
+import { clampNumber } from "@/shared/math/clampNumber";
 import { normaliseLevel, summariseLevels } from "../model/levels";
 import type { Draft, DraftStore } from "./DraftStore";
 
@@ -66,7 +67,7 @@ export class RecorderSession implements AudioClient {
 			const audio = await activeRecording.stop();
 			this.dependencies.audioFocus.release(this);
 			if (state.durationMs < MIN_DURATION_MS) return this.setState({ phase: "ready" });
-			const durationSec = Math.min(MAX_DURATION_SEC, Math.max(1, Math.floor(state.durationMs / 1000)));
+			const durationSec = clampNumber(Math.floor(state.durationMs / 1000), 1, MAX_DURATION_SEC);
 			const draft = await this.dependencies.draftStore.saveDraft(audio, {
 				durationSec,
 				levels: summariseLevels(state.levels),

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
-import { truncateText } from "@/shared/items/titles";
+import { truncateText } from "@/shared/text/truncateText";
 import { AppText } from "@/ui/atoms/AppText";
 import { Button } from "@/ui/atoms/Button";
 import { ListRow } from "@/ui/molecules/ListRow";

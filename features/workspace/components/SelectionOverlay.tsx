@@ -1,7 +1,8 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import Animated, { type SharedValue, useAnimatedStyle, useDerivedValue } from "react-native-reanimated";
-import { clampNumber, type Frame, type Point, type Size } from "@/shared/workspace/model/geometry";
+import { clampNumber } from "@/shared/math/clampNumber";
+import type { Frame, Point, Size } from "@/shared/workspace/model/geometry";
 import { projectFrame, type Viewport } from "@/shared/workspace/model/viewport";
 import { Icon } from "@/ui/atoms/Icon";
 import { IconButton } from "@/ui/atoms/IconButton";

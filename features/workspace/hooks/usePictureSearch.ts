@@ -1,12 +1,12 @@
 import { keepPreviousData, useMutation, useQuery } from "@tanstack/react-query";
-import { useEffect, useMemo, useState } from "react";
+import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { createApiClient } from "@/api/client";
 import { MAX_PICTURE_QUERY_LENGTH, type PictureResult } from "@/api/contract/pictures";
 import { downloadPicture, searchPictures } from "@/api/pictures";
 import type { EncodedImage } from "@/platform/ImagePicker";
 import { usePlatform } from "@/platform/PlatformContext";
-import { truncateText } from "@/shared/items/titles";
+import { useDebouncedQuery } from "@/shared/data/useDebouncedQuery";
 import { showToast } from "@/ui/molecules/ToastHost";
 
 export type ChoosePicture = (image: EncodedImage, title: string) => Promise<void>;
@@ -19,20 +19,11 @@ export interface PictureSearch {
 	retrySearch(): void;
 }
 
-const SEARCH_DELAY_MS = 350;
-
 export function usePictureSearch(typedQuery: string, onChoose: ChoosePicture): PictureSearch {
 	const { t } = useTranslation("workspace");
 	const { apiUrl } = usePlatform();
 	const client = useMemo(() => createApiClient(apiUrl), [apiUrl]);
-	const [query, setQuery] = useState("");
-	useEffect(() => {
-		const timer = setTimeout(
-			() => setQuery(truncateText(typedQuery.trim(), MAX_PICTURE_QUERY_LENGTH)),
-			SEARCH_DELAY_MS,
-		);
-		return () => clearTimeout(timer);
-	}, [typedQuery]);
+	const query = useDebouncedQuery(typedQuery, MAX_PICTURE_QUERY_LENGTH);
 
 	const search = useQuery({
 		queryKey: ["pictures", query],

@@ -1,4 +1,5 @@
-import { clampNumber, type Frame, getCentre, type Point } from "@/shared/workspace/model/geometry";
+import { clampNumber } from "@/shared/math/clampNumber";
+import { type Frame, getCentre, type Point } from "@/shared/workspace/model/geometry";
 import { projectFrame, unprojectPoint, type Viewport } from "@/shared/workspace/model/viewport";
 import { MIN_TARGET_SIZE } from "@/ui/tokens/layout";
 import { MAX_CELL_SIDE, MIN_CELL_SIZE } from "./cellSize";

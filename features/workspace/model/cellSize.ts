@@ -1,6 +1,7 @@
 import type { Cell } from "@/db/schema/workspaces";
+import { clampNumber } from "@/shared/math/clampNumber";
 import { CELL_METRICS } from "@/shared/workspace/cellAppearance";
-import { clampNumber, type Size } from "@/shared/workspace/model/geometry";
+import type { Size } from "@/shared/workspace/model/geometry";
 
 type SizedContent = Pick<Cell, "kind" | "text" | "imageAspectRatio">;
 

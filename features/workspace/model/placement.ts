@@ -1,11 +1,5 @@
-import {
-	clampNumber,
-	type Frame,
-	getCentre,
-	getGap,
-	type Point,
-	type Size,
-} from "@/shared/workspace/model/geometry";
+import { clampNumber } from "@/shared/math/clampNumber";
+import { type Frame, getCentre, getGap, type Point, type Size } from "@/shared/workspace/model/geometry";
 
 /** Cells stay within this distance of the origin on both axes. */
 export const CANVAS_EXTENT = 10_000;

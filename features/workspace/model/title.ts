@@ -1,4 +1,5 @@
-import { MAX_TITLE_LENGTHS, truncateText } from "@/shared/items/titles";
+import { MAX_TITLE_LENGTHS } from "@/shared/items/titles";
+import { truncateText } from "@/shared/text/truncateText";
 import type { MapCell } from "./mindMap";
 
 /** Returns the first text in `cells` as a title. */

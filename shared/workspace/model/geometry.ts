@@ -11,11 +11,6 @@ export interface Size {
 /** A rectangle by its top-left corner and size. */
 export interface Frame extends Point, Size {}
 
-export function clampNumber(value: number, min: number, max: number): number {
-	"worklet";
-	return Math.max(min, Math.min(max, value));
-}
-
 export function getCentre(frame: Frame): Point {
 	"worklet";
 	return { x: frame.x + frame.w / 2, y: frame.y + frame.h / 2 };

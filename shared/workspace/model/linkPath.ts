@@ -1,4 +1,5 @@
-import { clampNumber, type Frame, getCentre, getGap, type Point } from "./geometry";
+import { clampNumber } from "../../math/clampNumber";
+import { type Frame, getCentre, getGap, type Point } from "./geometry";
 import { projectPoint, type Viewport } from "./viewport";
 
 interface LinkEnds {

@@ -1,4 +1,5 @@
-import { clampNumber, type Frame, getCentre, type Point, type Size } from "./geometry";
+import { clampNumber } from "../../math/clampNumber";
+import { type Frame, getCentre, type Point, type Size } from "./geometry";
 
 /** Maps canvas points to screen points: screen = canvas × `scale` + (`x`, `y`). */
 export interface Viewport extends Point {

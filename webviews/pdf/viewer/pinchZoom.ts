@@ -1,4 +1,5 @@
 import { flushSync } from "react-dom";
+import { clampNumber } from "@/shared/math/clampNumber";
 import { ZOOM_RANGE } from "@/shared/pdf/messages";
 import { scroller } from "./elements";
 import { scrollAnchor } from "./ScrollAnchor";
@@ -25,7 +26,7 @@ function applyPinch(previous: Pinch, current: Pinch): void {
 	const fractionY = (scroller.scrollTop + previous.y) / scroller.scrollHeight;
 	const requestedZoom = (useViewerState.getState().zoom * current.distance) / previous.distance;
 	flushSync(() =>
-		useViewerState.setState({ zoom: Math.max(ZOOM_RANGE.min, Math.min(ZOOM_RANGE.max, requestedZoom)) }),
+		useViewerState.setState({ zoom: clampNumber(requestedZoom, ZOOM_RANGE.min, ZOOM_RANGE.max) }),
 	);
 	scroller.scrollTo(
 		fractionX * scroller.scrollWidth - current.x,
