@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import type { EditorController } from "@/features/editor/services/EditorController";
 import { ExamBanner } from "@/features/exam/components/ExamBanner";
-import { WIDE_LAYOUT_MIN_WIDTH } from "@/ui/tokens/layout";
+import { useIsWideLayout } from "@/ui/layout/useIsWideLayout";
 import { DocumentTopBar } from "../document/DocumentTopBar";
 import { styles } from "./ExamTopBar.styles";
 
@@ -14,7 +14,7 @@ interface ExamTopBarProps {
 }
 
 export function ExamTopBar({ editor, ...bannerProps }: ExamTopBarProps): ReactElement {
-	const isWide = useWindowDimensions().width >= WIDE_LAYOUT_MIN_WIDTH;
+	const isWide = useIsWideLayout();
 	return (
 		<DocumentTopBar
 			editor={editor}

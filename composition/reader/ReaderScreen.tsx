@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions } from "react-native";
 import { useStore } from "zustand";
 import { AddBoxButton } from "@/features/reader/components/AddBoxButton";
 import { BoxControls } from "@/features/reader/components/BoxControls";
@@ -10,14 +9,12 @@ import { ReaderView } from "@/features/reader/components/ReaderView";
 import { ViewModeControl } from "@/features/reader/components/ViewModeControl";
 import { type ReaderSession, useReaderSession } from "@/features/reader/hooks/useReaderSession";
 import { SaveFailureNotice } from "@/shared/autosave/SaveFailureNotice";
+import { MissingItemScreen } from "@/shared/items/MissingItemScreen";
 import type { ScreenProps } from "@/shared/navigation/routes";
-import { Button } from "@/ui/atoms/Button";
 import { IconButton } from "@/ui/atoms/IconButton";
-import { EmptyState } from "@/ui/molecules/EmptyState";
+import { useIsWideLayout } from "@/ui/layout/useIsWideLayout";
 import { Screen } from "@/ui/molecules/Screen";
 import { ScreenHeader } from "@/ui/molecules/ScreenHeader";
-import { ScreenScroll } from "@/ui/molecules/ScreenScroll";
-import { WIDE_LAYOUT_MIN_WIDTH } from "@/ui/tokens/layout";
 import { AnswerLayer } from "./AnswerLayer";
 import { styles } from "./reader.styles";
 import { useReaderActions } from "./useReaderActions";
@@ -25,7 +22,7 @@ import { useReaderActions } from "./useReaderActions";
 function Reader({ reader, onBack }: { reader: ReaderSession; onBack(): void }): ReactElement {
 	const { t } = useTranslation(["reader", "common"]);
 	const { title, format } = reader.worksheet;
-	const isWide = useWindowDimensions().width >= WIDE_LAYOUT_MIN_WIDTH;
+	const isWide = useIsWideLayout();
 	const pageIndex = useStore(reader.viewer.statusStore, (state) => state.position.pageIndex);
 	const pageCount = useStore(reader.viewer.statusStore, (state) => state.pageCount);
 	const hasFailed = useStore(reader.viewer.statusStore, (state) => state.status === "failed");
@@ -64,16 +61,8 @@ function Reader({ reader, onBack }: { reader: ReaderSession; onBack(): void }): 
 }
 
 export function ReaderScreen({ route, navigation }: ScreenProps<"Reader">): ReactElement {
-	const { t } = useTranslation(["reader", "common"]);
+	const { t } = useTranslation("reader");
 	const reader = useReaderSession(route.params.worksheetId);
 	if (reader) return <Reader reader={reader} onBack={navigation.goBack} />;
-	return (
-		<Screen>
-			<ScreenScroll>
-				<EmptyState image="file-question-outline" title={t("missing.title")} message={t("missing.message")}>
-					<Button label={t("common:back")} onPress={navigation.goBack} />
-				</EmptyState>
-			</ScreenScroll>
-		</Screen>
-	);
+	return <MissingItemScreen title={t("missing.title")} message={t("missing.message")} />;
 }

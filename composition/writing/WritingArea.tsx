@@ -1,6 +1,6 @@
 import { type ReactElement, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { DictateButton } from "@/features/dictation/components/DictateButton";
 import { DictationPreview } from "@/features/dictation/components/DictationPreview";
 import { useDictation } from "@/features/dictation/hooks/useDictation";
@@ -13,11 +13,11 @@ import { SpellingSupport } from "@/features/spelling/components/SpellingSupport"
 import { VocabBarPanel } from "@/features/vocabulary/components/panel/VocabBarPanel";
 import { WordsButton } from "@/features/vocabulary/components/panel/WordsButton";
 import { type BarChoiceStorage, useBarDock } from "@/features/vocabulary/hooks/useBarDock";
-import { useWindowShape } from "@/features/vocabulary/hooks/useWindowShape";
 import type { RecordWritingEvent } from "@/shared/events/useWritingEventRecorder";
 import { useAllowedTools } from "@/shared/tools/AllowedToolsContext";
+import { useIsWideLayout } from "@/ui/layout/useIsWideLayout";
+import { useWindowShape } from "@/ui/layout/useWindowShape";
 import { Toolbar } from "@/ui/molecules/Toolbar";
-import { WIDE_LAYOUT_MIN_WIDTH } from "@/ui/tokens/layout";
 import { EditorPredictor } from "./EditorPredictor";
 import { KeyboardSpacer } from "./KeyboardSpacer";
 import { ToolErrorBoundary } from "./ToolErrorBoundary";
@@ -58,7 +58,7 @@ export function WritingArea({
 	const allowedTools = useAllowedTools();
 	const tools = isReadOnly ? { ...allowedTools, ...NO_EDITING_TOOLS } : allowedTools;
 	const windowShape = useWindowShape();
-	const isWide = useWindowDimensions().width >= WIDE_LAYOUT_MIN_WIDTH;
+	const isWide = useIsWideLayout();
 	const readBack = useReadBack(editor, recordEvent);
 	const dictation = useDictation(editor);
 	const barDock = useBarDock({ editor, isEnabled: tools.vocab, storage: barChoiceStorage });

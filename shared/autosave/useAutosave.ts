@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { AppState } from "react-native";
 import { showToast } from "@/ui/molecules/ToastHost";
 import { Autosave } from "./Autosave";
-import { useLeaveConfirmation } from "./useLeaveConfirmation";
+import { useFailedSaveGuard } from "./useFailedSaveGuard";
 
 /**
  * Returns a stable Autosave that also flushes on leaving the screen or the foreground, and on unmount.
@@ -30,6 +30,6 @@ export function useAutosave<Value>(saveValue: (value: Value) => void): Autosave<
 		};
 	}, [autosave, navigation, t]);
 
-	useLeaveConfirmation(autosave);
+	useFailedSaveGuard(autosave);
 	return autosave;
 }

@@ -5,7 +5,7 @@ import { AppText } from "../atoms/AppText";
 import { Button } from "../atoms/Button";
 import { Sheet } from "./Sheet";
 
-interface ConfirmationRequest {
+export interface ConfirmationRequest {
 	title: string;
 	message: string;
 	confirmLabel: string;

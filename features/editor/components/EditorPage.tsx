@@ -1,13 +1,13 @@
 import { type ReactElement, Suspense } from "react";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { useStore } from "zustand";
 import { usePlatform } from "@/platform/PlatformContext";
 import { useSettings } from "@/shared/settings/useSettings";
 import { useAllowedTools } from "@/shared/tools/AllowedToolsContext";
+import { useIsWideLayout } from "@/ui/layout/useIsWideLayout";
 import { EmptyState } from "@/ui/molecules/EmptyState";
 import { TILE_COLOURS } from "@/ui/tokens/colours";
-import { WIDE_LAYOUT_MIN_WIDTH } from "@/ui/tokens/layout";
 import type { EditorController } from "../services/EditorController";
 import { useStyles } from "./EditorPage.styles";
 
@@ -17,7 +17,7 @@ export function EditorPage({ editor }: { editor: EditorController }): ReactEleme
 	const styles = useStyles();
 	const { EditorHost } = usePlatform();
 	const { isUnrestricted } = useAllowedTools();
-	const isWide = useWindowDimensions().width >= WIDE_LAYOUT_MIN_WIDTH;
+	const isWide = useIsWideLayout();
 	const backgroundColor = useSettings((settings) => settings.bgColour);
 	const hasFailed = useStore(editor.store, (state) => state.status === "failed");
 	return (

@@ -1,4 +1,3 @@
-import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { shallow } from "zustand/shallow";
@@ -7,6 +6,7 @@ import { usePlatform } from "@/platform/PlatformContext";
 import { useAdultGate } from "@/shared/adultPin/useAdultGate";
 import { applyStorageChange } from "@/shared/data/applyStorageChange";
 import { useLiveQuery } from "@/shared/data/useLiveQuery";
+import { useLeaveConfirmation } from "@/shared/navigation/useLeaveConfirmation";
 import { useProfiles } from "@/shared/profiles/ProfileProvider";
 import { requestConfirmation } from "@/ui/molecules/ConfirmationHost";
 import { createDefaultSetup, type ExamSetup } from "../model/examSetup";
@@ -25,7 +25,6 @@ export interface ExamSetupForm {
 export function useExamSetup(initialWorksheetId: string | null): ExamSetupForm {
 	const { t } = useTranslation(["exam", "adult"]);
 	const services = usePlatform();
-	const navigation = useNavigation();
 	const { id: profileId, name } = useProfiles().activeProfile;
 	const { pinService, requestNewPin } = useAdultGate();
 	const [initialSetup] = useState(() => createDefaultSetup(name ?? "", initialWorksheetId));
@@ -37,13 +36,10 @@ export function useExamSetup(initialWorksheetId: string | null): ExamSetupForm {
 	);
 	const paper = items.find(({ id }) => id === setup.worksheetId);
 
-	usePreventRemove(!shallow(setup.candidate, initialSetup.candidate), async ({ data }) => {
-		const shouldLeave = await requestConfirmation({
-			title: t("setup.leaveTitle"),
-			message: t("setup.leaveMessage"),
-			confirmLabel: t("setup.leave"),
-		});
-		if (shouldLeave) navigation.dispatch(data.action);
+	useLeaveConfirmation(!shallow(setup.candidate, initialSetup.candidate), {
+		title: t("setup.leaveTitle"),
+		message: t("setup.leaveMessage"),
+		confirmLabel: t("setup.leave"),
 	});
 
 	async function ensurePin(): Promise<boolean> {

@@ -1,7 +1,7 @@
 import { type ReactElement, type ReactNode, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 import type { AnswerField } from "@/shared/pdf/messages";
-import { WIDE_LAYOUT_MIN_WIDTH } from "@/ui/tokens/layout";
+import { useIsWideLayout } from "@/ui/layout/useIsWideLayout";
 import type { ReaderSession } from "../hooks/useReaderSession";
 import { QuestionCard } from "./QuestionCard";
 import { styles } from "./QuestionCard.styles";
@@ -19,7 +19,7 @@ interface QuestionLayoutProps {
 export function QuestionLayout({ reader, field, children }: QuestionLayoutProps): ReactElement {
 	const windowSize = useWindowDimensions();
 	const [height, setHeight] = useState(windowSize.height);
-	const isSideBySide = windowSize.width >= WIDE_LAYOUT_MIN_WIDTH;
+	const isSideBySide = useIsWideLayout();
 	return (
 		<View
 			onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}

@@ -1,6 +1,6 @@
 import { type ReactElement, type ReactNode, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
-import { WIDE_LAYOUT_MIN_WIDTH } from "@/ui/tokens/layout";
+import { useIsWideLayout } from "@/ui/layout/useIsWideLayout";
 import type { ReaderSession } from "../hooks/useReaderSession";
 import { DEFAULT_SPLIT_FRACTION, getNextSplitPreset, getSplitLayout } from "../model/splitLayout";
 import { SplitDivider } from "./SplitDivider";
@@ -26,7 +26,7 @@ export function WorksheetSplit({
 	const windowSize = useWindowDimensions();
 	const [{ width, height }, setSize] = useState<{ width: number; height: number }>(windowSize);
 	const [fraction, setFraction] = useState(DEFAULT_SPLIT_FRACTION);
-	const isSideBySide = windowSize.width >= WIDE_LAYOUT_MIN_WIDTH;
+	const isSideBySide = useIsWideLayout();
 	const { worksheetSize, hasControls } = getSplitLayout({ width, height, isSideBySide, fraction });
 
 	const divider = isOpen && !isFullScreen && (

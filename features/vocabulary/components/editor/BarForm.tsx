@@ -3,9 +3,9 @@ import { useTranslation } from "react-i18next";
 import Animated, { useAnimatedRef } from "react-native-reanimated";
 import { VOCAB_BAR_LIMITS } from "@/api/contract/library";
 import { SaveFailureNotice } from "@/shared/autosave/SaveFailureNotice";
+import { useLeaveConfirmation } from "@/shared/navigation/useLeaveConfirmation";
 import { cleanEntry } from "@/shared/vocabulary/barContent";
 import { TextField } from "@/ui/atoms/TextField";
-import { useLeaveConfirmation } from "../../hooks/useLeaveConfirmation";
 import { AddWordFooter, type AddWordFooterProps } from "./AddWordFooter";
 import { BarEditorHeader } from "./BarEditorHeader";
 import { styles } from "./BarForm.styles";
@@ -28,7 +28,14 @@ export function BarForm(props: Omit<AddWordFooterProps, "onWordAdded">): ReactEl
 		if (word !== "") return t("editor.unaddedWord", { word });
 		return isTitleTooLong ? t("editor.longTitle") : null;
 	}
-	useLeaveConfirmation(getLeaveWarning());
+	const leaveWarning = getLeaveWarning();
+	useLeaveConfirmation(leaveWarning !== null, {
+		title: t("editor.unfinishedTitle"),
+		message: leaveWarning ?? "",
+		confirmLabel: t("editor.leave"),
+		cancelLabel: t("editor.stay"),
+		isDestructive: true,
+	});
 
 	function revealAddedWord(): void {
 		if (isScrollToEndPending.current) scrollRef.current?.scrollToEnd({ animated: false });

@@ -4,7 +4,7 @@ import { ScrollView, View } from "react-native";
 import { ITEM_APPEARANCES } from "@/shared/items/itemAppearance";
 import { AppText } from "@/ui/atoms/AppText";
 import { IconTile } from "@/ui/atoms/IconTile";
-import { useWindowShape } from "../../hooks/useWindowShape";
+import { useWindowShape } from "@/ui/layout/useWindowShape";
 import { type BarActions, BarSourceButtons } from "./BarSourceButtons";
 import { styles } from "./NoBarsState.styles";
 

@@ -1,5 +1,5 @@
 import { useWindowDimensions } from "react-native";
-import { WIDE_LAYOUT_MIN_WIDTH } from "@/ui/tokens/layout";
+import { WIDE_LAYOUT_MIN_WIDTH } from "../tokens/layout";
 
 const MIN_REGULAR_HEIGHT = 500;
 

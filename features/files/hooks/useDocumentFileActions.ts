@@ -1,16 +1,15 @@
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { Document } from "@/db/schema/documents";
 import { usePlatform } from "@/platform/PlatformContext";
 import type { Autosave } from "@/shared/autosave/Autosave";
 import { applyStorageChange } from "@/shared/data/applyStorageChange";
-import type { FileFormat } from "@/shared/files/fileFormats";
 import { requestConfirmation } from "@/ui/molecules/ConfirmationHost";
 import { showToast } from "@/ui/molecules/ToastHost";
 import type { FileAction } from "../components/FileActionTiles";
-import { FormatSheet, type FormatSheetProps } from "../components/FormatSheet";
 import { updateSavedCopy } from "../services/savedCopy";
 import { useDocumentExport } from "./useDocumentExport";
+import { useFormatSheet } from "./useFormatSheet";
 
 interface OpenDocument {
 	/** False until a new document has a row. */
@@ -36,8 +35,11 @@ export function useDocumentFileActions({
 	const { t } = useTranslation("files");
 	const services = usePlatform();
 	const { exportDocument, repeatSaveAs } = useDocumentExport();
-	const [method, setMethod] = useState<FormatSheetProps["method"]>("saveAs");
-	const [isChoosingFormat, setIsChoosingFormat] = useState(false);
+	const { openFormatSheet, formatSheet } = useFormatSheet(async (method, format) => {
+		// An empty document needs a row to hold its sourceUri.
+		if (method === "saveAs") await applyStorageChange(ensureStored);
+		await exportDocument(await getLatestDocument(), method, format);
+	});
 
 	async function saveDocument(): Promise<void> {
 		const { id, profileId } = await getLatestDocument();
@@ -62,27 +64,9 @@ export function useDocumentFileActions({
 		} else if (action === "print") {
 			await exportDocument(await getLatestDocument(), "print", "pdf");
 		} else {
-			setMethod(action);
-			setIsChoosingFormat(true);
+			openFormatSheet(action);
 		}
 	}
 
-	async function exportInFormat(format: FileFormat): Promise<void> {
-		setIsChoosingFormat(false);
-		// An empty document needs a row to hold its sourceUri.
-		if (method === "saveAs") await applyStorageChange(ensureStored);
-		await exportDocument(await getLatestDocument(), method, format);
-	}
-
-	return {
-		runFileAction,
-		formatSheet: (
-			<FormatSheet
-				method={method}
-				isVisible={isChoosingFormat}
-				onClose={() => setIsChoosingFormat(false)}
-				onChoose={exportInFormat}
-			/>
-		),
-	};
+	return { runFileAction, formatSheet };
 }

@@ -6,7 +6,7 @@ import { requestConfirmation } from "@/ui/molecules/ConfirmationHost";
 import type { Autosave } from "./Autosave";
 
 /** Asks before the screen closes with changes that cannot be saved. */
-export function useLeaveConfirmation<Value>(autosave: Autosave<Value>): void {
+export function useFailedSaveGuard<Value>(autosave: Autosave<Value>): void {
 	const { t } = useTranslation("editor");
 	const navigation = useNavigation();
 	const hasFailed = useStore(autosave.statusStore, (status) => status === "failed");
