@@ -1,8 +1,9 @@
-import { act, screen, userEvent } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { AppState } from "react-native";
 import { documents } from "@/db/schema/documents";
 import { writingEvents } from "@/db/schema/writingEvents";
 import { createFakeServices } from "@/test/createFakeServices";
+import { pressButtons } from "@/test/pressButtons";
 import { renderApp } from "@/test/renderApp";
 import { renderScreen } from "@/test/renderScreen";
 import { seedDocument } from "@/test/seedRecords";
@@ -43,10 +44,6 @@ function sendEvent(event) {
 	return act(async () => services.editorPage.sendEvent(event));
 }
 
-async function pressButton(name) {
-	await userEvent.press(await screen.findByRole("button", { name }));
-}
-
 function setStorageWritable(isWritable) {
 	jest.spyOn(console, "warn").mockImplementation(() => undefined);
 	services.connection.run(`PRAGMA query_only = ${!isWritable}`);
@@ -55,9 +52,9 @@ function setStorageWritable(isWritable) {
 describe("saving", () => {
 	it("keeps an edit made just before Back", async () => {
 		await renderApp(services);
-		await pressButton("New document");
+		await pressButtons("New document");
 		services.editorPage.editText("Rock melts.");
-		await pressButton("Back");
+		await pressButtons("Back");
 		expect(await screen.findByRole("button", { name: "Options for Rock melts." })).toBeOnTheScreen();
 	});
 
@@ -83,17 +80,17 @@ describe("saving", () => {
 		await sendText("Rock melts.");
 		expect(screen.getByText(/^Not saved/)).toBeOnTheScreen();
 		setStorageWritable(true);
-		await pressButton("Retry");
+		await pressButtons("Retry");
 		expect(listSavedTexts()).toEqual(["Rock melts."]);
 	});
 
 	it("asks before leaving when the last save fails", async () => {
 		await renderApp(services);
-		await pressButton("New document");
+		await pressButtons("New document");
 		setStorageWritable(false);
 		services.editorPage.editText("Rock melts.");
-		await pressButton("Back");
-		await pressButton("Stay here");
+		await pressButtons("Back");
+		await pressButtons("Stay here");
 		expect(await screen.findByText(/^Not saved/)).toBeOnTheScreen();
 	});
 });
@@ -101,7 +98,7 @@ describe("saving", () => {
 describe("a new document", () => {
 	it("stores nothing while it is untouched", async () => {
 		await renderDocument();
-		await pressButton("Menu");
+		await pressButtons("Menu");
 		expect(listSavedTexts()).toEqual([]);
 	});
 

@@ -6,6 +6,7 @@ import { listWorkspaces } from "@/db/repositories/workspaces";
 import { startFakeLibraryServer } from "@/dev/fakeLibrary/server";
 import { createFakeServices } from "@/test/createFakeServices";
 import { PROFILE_ID } from "@/test/createFakeStorage";
+import { pressButtons } from "@/test/pressButtons";
 import { renderApp } from "@/test/renderApp";
 import { seedDocument, seedVocabBar } from "@/test/seedRecords";
 
@@ -28,10 +29,6 @@ afterEach(() => library.close());
 async function openResources() {
 	await renderApp(services);
 	await pressButtons(/^Resources/);
-}
-
-async function pressButtons(...names) {
-	for (const name of names) await userEvent.press(await screen.findByRole("button", { name }));
 }
 
 async function selectOption(name) {

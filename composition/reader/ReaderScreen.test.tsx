@@ -1,8 +1,9 @@
-import { act, screen, userEvent } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { documents } from "@/db/schema/documents";
 import { worksheets } from "@/db/schema/worksheets";
 import { writingEvents } from "@/db/schema/writingEvents";
 import { createFakeServices } from "@/test/createFakeServices";
+import { pressButtons } from "@/test/pressButtons";
 import { renderScreen } from "@/test/renderScreen";
 import { seedVocabBar, seedWorksheet } from "@/test/seedRecords";
 import { findSentence, listSentences } from "@/webviews/pdf/model/findSentence";
@@ -25,10 +26,6 @@ async function openReader(columns) {
 		findSentence({ pageCount: 1, loadPage: async () => ({ paragraphs: PARAGRAPHS }) }, position, direction);
 	const { id } = await seedWorksheet(services, columns);
 	await renderReader(id);
-}
-
-async function pressButtons(...names) {
-	for (const name of names) await userEvent.press(await screen.findByRole("button", { name }));
 }
 
 function finishUtterance() {

@@ -1,10 +1,11 @@
-import { act, screen, userEvent } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { documents } from "@/db/schema/documents";
 import { examSessions } from "@/db/schema/examSessions";
 import { writingEvents } from "@/db/schema/writingEvents";
 import { AllowedToolsContext } from "@/shared/tools/AllowedToolsContext";
 import { getAllowedTools } from "@/shared/tools/allowedTools";
 import { createFakeServices } from "@/test/createFakeServices";
+import { pressButtons } from "@/test/pressButtons";
 import { renderScreen } from "@/test/renderScreen";
 import { seedDocument, seedWorksheet } from "@/test/seedRecords";
 import { DocumentScreen } from "../document/DocumentScreen";
@@ -41,27 +42,23 @@ async function openDocument(examState) {
 	return { ...services, documentId };
 }
 
-async function pressButton(name) {
-	await userEvent.press(await screen.findByRole("button", { name }));
-}
-
 test("Remove worksheet detaches it from the document", async () => {
 	const { database } = await openDocument();
-	await pressButton("Worksheet options");
-	await pressButton("Remove worksheet");
+	await pressButtons("Worksheet options");
+	await pressButtons("Remove worksheet");
 	expect(database.select().from(documents).get().worksheetId).toBeNull();
 });
 
 test("closing and reopening the worksheet keeps its page", async () => {
 	const { pdfPage } = await openDocument();
-	await pressButton("Sheet");
-	await pressButton("Sheet");
+	await pressButtons("Sheet");
+	await pressButtons("Sheet");
 	expect(pdfPage.loadCount).toBe(1);
 });
 
 test("an exam's paper cannot be changed, removed or exported", async () => {
 	await openDocument("active");
-	await pressButton("Worksheet options");
+	await pressButtons("Worksheet options");
 	await screen.findByRole("radio", { name: "Text" });
 	expect(screen.queryByRole("button", { name: /Change worksheet|Remove|Save|Share|Print/ })).toBeNull();
 });

@@ -2,6 +2,7 @@ import { act, screen, userEvent } from "@testing-library/react-native";
 import { findVocabBar, listVocabBars } from "@/db/repositories/vocabBars";
 import { createFakeServices } from "@/test/createFakeServices";
 import { PROFILE_ID } from "@/test/createFakeStorage";
+import { pressButtons } from "@/test/pressButtons";
 import { renderScreen } from "@/test/renderScreen";
 import { seedDocument, seedVocabBar } from "@/test/seedRecords";
 import { VOLCANO_PASSAGE } from "@/test/vocabularySamples";
@@ -25,11 +26,6 @@ function getStoredBar() {
 
 function getStoredWords() {
 	return Object.fromEntries(getStoredBar().tabs.map((tab) => [tab.name, tab.words]));
-}
-
-async function pressButtons(...names) {
-	for (const name of names)
-		await userEvent.press(await screen.findByRole("button", { name, disabled: false }));
 }
 
 function enterText(label, text) {
