@@ -6,7 +6,7 @@ import { buildTrie } from "./buildTrie";
 import { respellWord } from "./respelling";
 
 /** Builds a trie of `keysByWordId`, without empty keys or blocked words. */
-function indexKeys(lexicon: Lexicon, keysByWordId: string[]): Int32Array {
+function indexKeys(lexicon: Lexicon, keysByWordId: string[]): Uint8Array {
 	return buildTrie(
 		keysByWordId
 			.map((key, wordId) => ({ key, wordId, frequency: lexicon.getFrequency(wordId) }))

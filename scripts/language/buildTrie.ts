@@ -1,5 +1,7 @@
+import { writeSections } from "@/shared/lexicon/sectionFile";
+import { getConsonantMask } from "@/shared/spelling/consonantGroups";
 import { END_MARK } from "@/shared/spelling/editCosts";
-import { packTrieNode } from "@/shared/spelling/trie";
+import { packTrieNode, TRIE_LAYOUT } from "@/shared/spelling/Trie";
 
 export interface TrieEntry {
 	/** ASCII. Several entries may share one key. */
@@ -7,6 +9,8 @@ export interface TrieEntry {
 	wordId: number;
 	frequency: number;
 }
+
+const ALL_CONSONANTS = 0xff;
 
 type Branch = [TrieEntry, ...TrieEntry[]];
 
@@ -22,9 +26,10 @@ function splitBranches(entries: TrieEntry[], depth: number): Branch[] {
 	return [...branches.values()];
 }
 
-/** Builds the packed trie that `searchTrie` reads. */
-export function buildTrie(entries: TrieEntry[]): Int32Array {
-	const nodes: number[] = [];
+/** Builds the bytes that `Trie` reads. */
+export function buildTrie(entries: TrieEntry[]): Uint8Array {
+	const nodes = [packTrieNode({ symbol: 0, rarity: 0, isLastSibling: true, link: 1 })];
+	const consonantMasks = [ALL_CONSONANTS];
 
 	function appendChildren(parentEntries: TrieEntry[], depth: number): number {
 		const branches = splitBranches(parentEntries, depth);
@@ -39,6 +44,10 @@ export function buildTrie(entries: TrieEntry[]): Int32Array {
 				isLastSibling: index === branches.length - 1,
 				link,
 			});
+			consonantMasks[firstChild + index] = branch.reduce(
+				(mask, entry) => mask | getConsonantMask(entry.key.slice(depth + 1)),
+				0,
+			);
 		}
 		return firstChild;
 	}
@@ -47,5 +56,8 @@ export function buildTrie(entries: TrieEntry[]): Int32Array {
 		entries.toSorted((first, second) => second.frequency - first.frequency),
 		0,
 	);
-	return Int32Array.from(nodes);
+	return writeSections(TRIE_LAYOUT, {
+		nodes: Int32Array.from(nodes),
+		consonantMasks: Uint8Array.from(consonantMasks),
+	});
 }

@@ -1,18 +1,14 @@
 import { Aligner } from "./Aligner";
-import { END_MARK } from "./editCosts";
+import { createEditModel, END_MARK } from "./editCosts";
 
-const COSTS = {
+const COSTS = createEditModel({
 	substitution: 40,
 	gap: 30,
 	transposition: 10,
 	omittedDouble: 4,
 	addedDouble: 6,
-	rules: new Map([
-		["", new Map([["e", 8]])],
-		["f", new Map([["ph", 2]])],
-		["t$", new Map([["ed$", 12]])],
-	]),
-};
+	rules: { "": { e: 8 }, f: { ph: 2 }, t$: { ed$: 12 } },
+});
 
 describe("Aligner", () => {
 	it.each([

@@ -6,6 +6,13 @@ function findSoundAlikes(prefix) {
 	return soundIndex.findSoundAlikes(prefix).map(({ wordId }) => lexicon.getWord(wordId));
 }
 
+describe("findSimilarWords", () => {
+	it("finds a word that is many edits away", () => {
+		const words = soundIndex.findSimilarWords("misalanyus").map(({ wordId }) => lexicon.getWord(wordId));
+		expect(words).toContain("miscellaneous");
+	});
+});
+
 describe("findSoundAlikes", () => {
 	it.each([
 		["fizi", "physics"],

@@ -2,6 +2,7 @@ import { type Lexicon, NO_WORD } from "../lexicon/Lexicon";
 import type { LanguageData } from "../lexicon/languageData";
 import { MARKERS } from "../lexicon/tokens";
 import { listKeySlipSources } from "./keySlips";
+import { toSearchKey } from "./SoundIndex";
 
 interface Candidate {
 	wordIds: number[];
@@ -28,9 +29,11 @@ function isCommonWord(lexicon: Lexicon, wordId: number): boolean {
 function listSplitCandidates(lexicon: Lexicon, typed: string): Candidate[] {
 	const candidates: Candidate[] = [];
 	for (let index = 1; index < typed.length; index++) {
-		const wordIds = [typed.slice(0, index), typed.slice(index)].map((part) => lexicon.findWordId(part));
-		if (wordIds.every((wordId) => isCommonWord(lexicon, wordId)))
-			candidates.push({ wordIds, cost: MISSED_SPACE_COST });
+		const firstId = lexicon.findWordId(typed.slice(0, index));
+		if (!isCommonWord(lexicon, firstId)) continue;
+		const secondId = lexicon.findWordId(typed.slice(index));
+		if (isCommonWord(lexicon, secondId))
+			candidates.push({ wordIds: [firstId, secondId], cost: MISSED_SPACE_COST });
 	}
 	return candidates;
 }
@@ -61,13 +64,15 @@ function listPunctuatedForms(typed: string): string[] {
 /** Lists what a writer may have meant by the normalised word `typed`, in any spelling variant. */
 export function listCandidates(languageData: LanguageData, typed: string): Candidate[] {
 	const { lexicon, soundIndex } = languageData;
-	const createCandidates = (words: string[], cost: number): Candidate[] =>
-		words.map((word) => ({ wordIds: [lexicon.findWordId(word)], cost }));
+	const createCandidates = (wordIds: number[], cost: number): Candidate[] =>
+		wordIds.filter((wordId) => wordId !== NO_WORD).map((wordId) => ({ wordIds: [wordId], cost }));
+	const punctuatedIds = listPunctuatedForms(typed).map((word) => lexicon.findWordId(word));
+	const keySlipIds = listKeySlipSources(toSearchKey(typed)).map((key) => soundIndex.findWordId(key));
 	return [
 		...soundIndex.findSimilarWords(typed).map(({ wordId, cost }) => ({ wordIds: [wordId], cost })),
-		...createCandidates(listPunctuatedForms(typed), MISSED_PUNCTUATION_COST),
-		...createCandidates(listKeySlipSources(typed), KEY_SLIP_COST),
+		...createCandidates(punctuatedIds, MISSED_PUNCTUATION_COST),
+		...createCandidates(keySlipIds, KEY_SLIP_COST),
 		...listSplitCandidates(lexicon, typed),
 		...listPossessiveCandidates(languageData, typed),
-	].filter(({ wordIds }) => !wordIds.includes(NO_WORD));
+	];
 }

@@ -6,7 +6,17 @@ export const END_MARK = "$";
 /** Costs are integers, which an interpreter handles without allocation. This many make one nat. */
 export const COST_PER_NAT = 10;
 
-export interface EditCosts {
+/** The cost of adding, omitting or replacing `END_MARK`. It exceeds the cost of any valid alignment. */
+export const FORBIDDEN_COST = 4000;
+
+/** A symbol is a character code below this. */
+const SYMBOL_COUNT = 128;
+
+/** Writers are wrong less often about a word's first letter. */
+const INITIAL_EDIT_FACTOR = 1.5;
+
+/** One table of editCosts.json. */
+export interface EditCostTable {
 	/** The cost of a substitution that no rule lists. */
 	substitution: number;
 	/** The cost of an omission or an insertion that no rule lists. */
@@ -14,20 +24,100 @@ export interface EditCosts {
 	transposition: number;
 	omittedDouble: number;
 	addedDouble: number;
-	/** Listed edits by typed text, then by intended text. An empty string on either side is a gap. */
-	rules: Map<string, Map<string, number>>;
+	/** Listed edits by typed text, then by intended text. A gap pairs one character with an empty string. */
+	rules: Record<string, Record<string, number>>;
 }
 
-function parseEditCosts(table: Omit<EditCosts, "rules"> & { rules: object }): EditCosts {
-	const entries = Object.entries<Record<string, number>>({ ...table.rules });
-	return {
-		...table,
-		rules: new Map(entries.map(([typed, costs]) => [typed, new Map(Object.entries(costs))])),
-	};
+/** A rule with more than one character on either side. */
+interface SpanRule {
+	typed: string;
+	intended: string;
+	cost: number;
+}
+
+/** The edits whose typed text starts with one letter. */
+interface LetterEdits {
+	insertion: number;
+	/** By intended symbol. */
+	substitutions: number[];
+	spans: SpanRule[];
+}
+
+/** An `EditCostTable` indexed by symbol, so that a search does no string lookups. */
+export class EditCosts {
+	/** By intended symbol. */
+	readonly omissions: number[];
+	readonly transposition: number;
+	readonly omittedDouble: number;
+	readonly addedDouble: number;
+	private readonly editsByLetter = new Map<string, LetterEdits>();
+
+	/** Every cost in `table` is multiplied by `factor`. */
+	constructor(
+		private readonly table: EditCostTable,
+		private readonly factor: number,
+	) {
+		this.omissions = this.listSymbolCosts("", table.gap);
+		this.transposition = this.scaleCost(table.transposition);
+		this.omittedDouble = this.scaleCost(table.omittedDouble);
+		this.addedDouble = this.scaleCost(table.addedDouble);
+	}
+
+	getLetterEdits(letter: string): LetterEdits {
+		const edits = this.editsByLetter.get(letter) ?? this.createLetterEdits(letter);
+		this.editsByLetter.set(letter, edits);
+		return edits;
+	}
+
+	private createLetterEdits(letter: string): LetterEdits {
+		const { rules, gap, substitution } = this.table;
+		const isEnd = letter === END_MARK;
+		const substitutions = this.listSymbolCosts(letter, isEnd ? FORBIDDEN_COST : substitution);
+		substitutions[letter.charCodeAt(0)] = 0;
+		const spans = Object.keys(rules)
+			.filter((typed) => typed[0] === letter)
+			.flatMap((typed) =>
+				Object.entries(rules[typed] ?? {}).map(([intended, cost]) => ({
+					typed,
+					intended,
+					cost: this.scaleCost(cost),
+				})),
+			)
+			.filter(({ typed, intended }) => intended !== "" && typed.length + intended.length > 2);
+		return {
+			insertion: isEnd ? FORBIDDEN_COST : this.scaleCost(rules[letter]?.[""] ?? gap),
+			substitutions,
+			spans,
+		};
+	}
+
+	/** Returns the cost of writing `typed` for each intended symbol. */
+	private listSymbolCosts(typed: string, defaultCost: number): number[] {
+		const costs = new Array<number>(SYMBOL_COUNT).fill(this.scaleCost(defaultCost));
+		costs[END_MARK.charCodeAt(0)] = FORBIDDEN_COST;
+		for (const [intended, cost] of Object.entries(this.table.rules[typed] ?? {})) {
+			if (intended.length === 1) costs[intended.charCodeAt(0)] = this.scaleCost(cost);
+		}
+		return costs;
+	}
+
+	private scaleCost(cost: number): number {
+		return Math.round(cost * this.factor);
+	}
+}
+
+/** The costs of edits at the first typed letter, and at every later one. */
+export interface EditModel {
+	initial: EditCosts;
+	later: EditCosts;
+}
+
+export function createEditModel(table: EditCostTable): EditModel {
+	return { initial: new EditCosts(table, INITIAL_EDIT_FACTOR), later: new EditCosts(table, 1) };
 }
 
 /** Edits between a word's letters and typed letters. */
-export const LETTER_COSTS = parseEditCosts(costTables.letters);
+export const LETTER_COSTS = createEditModel(costTables.letters);
 
 /** Edits between a word's respelling, which has one symbol for each sound, and typed letters. */
-export const SOUND_COSTS = parseEditCosts(costTables.sounds);
+export const SOUND_COSTS = createEditModel(costTables.sounds);

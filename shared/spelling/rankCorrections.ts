@@ -45,7 +45,7 @@ function scorePrior(lexicon: Lexicon, wordIds: number[]): number {
 }
 
 /** Returns a function that scores a candidate's words on everything except their edit cost. */
-function createLanguageScorer(
+export function createLanguageScorer(
 	languageData: LanguageData,
 	word: WordInContext,
 ): (wordIds: number[]) => number {
