@@ -1,7 +1,7 @@
 import { act, configure, fireEvent, screen } from "@testing-library/react-native";
 import { findDocument } from "@/db/repositories/documents";
 import { findExamSession } from "@/db/repositories/examSessions";
-import { listWorksheets } from "@/db/repositories/worksheets";
+import { worksheets } from "@/db/schema/worksheets";
 import { createFakeServices } from "@/test/createFakeServices";
 import { PROFILE_ID } from "@/test/createFakeStorage";
 import { createExternalFile } from "@/test/fakes/FakeFilePicker";
@@ -80,7 +80,7 @@ describe("ways out of an exam", () => {
 		);
 		await openExam();
 		await act(async () => services.incomingLinks.emitValue(FILE_URL));
-		expect(listWorksheets(services.database, PROFILE_ID)).toEqual([]);
+		expect(services.database.select().from(worksheets).all()).toEqual([]);
 		await requestEndWithPin();
 		expect(await screen.findByText("Notes")).toBeOnTheScreen();
 	});

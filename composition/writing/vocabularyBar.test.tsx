@@ -1,4 +1,5 @@
 // The navigator requires this screen on first use. Importing it here keeps its compilation out of the test timeout.
+import { pressButtons } from "@/test/pressButtons";
 import "@/features/vocabulary/screens/VocabBarEditorScreen";
 import { act, screen, userEvent } from "@testing-library/react-native";
 import { createFakeServices } from "@/test/createFakeServices";
@@ -7,10 +8,6 @@ import { seedDocument, seedVocabBar } from "@/test/seedRecords";
 
 let services;
 let app;
-
-async function pressButtons(...names) {
-	for (const name of names) await userEvent.press(await screen.findByRole("button", { name }));
-}
 
 beforeEach(async () => {
 	services = await createFakeServices();

@@ -1,17 +1,7 @@
-import { and, desc, eq } from "drizzle-orm";
+import { and, eq } from "drizzle-orm";
 import type { AppDatabase } from "../database";
 import { notifyDataChange } from "../dataChanges";
 import { type Worksheet, worksheets } from "../schema/worksheets";
-
-/** Returns opened files, newest first. */
-export function listWorksheets(database: AppDatabase, profileId: string): Worksheet[] {
-	return database
-		.select()
-		.from(worksheets)
-		.where(eq(worksheets.profileId, profileId))
-		.orderBy(desc(worksheets.updatedAt))
-		.all();
-}
 
 export function findWorksheet(
 	database: AppDatabase,

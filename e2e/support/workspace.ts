@@ -1,5 +1,5 @@
 import { readFileSync } from "node:fs";
-import { storeLibraryWorkspace } from "@/shared/workspace/storeLibraryWorkspace";
+import { storeLibraryWorkspace } from "@/features/resources/services/storeLibraryWorkspace";
 import { PROFILE_ID } from "@/test/createFakeStorage";
 
 export function seedCatalogueWorkspace(storage, itemId) {

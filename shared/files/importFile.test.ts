@@ -1,6 +1,6 @@
 import { findDocument } from "@/db/repositories/documents";
 import { listPictures } from "@/db/repositories/media";
-import { listWorksheets } from "@/db/repositories/worksheets";
+import { worksheets } from "@/db/schema/worksheets";
 import { createFakeStorage, PROFILE_ID } from "@/test/createFakeStorage";
 import { createDocx, createQuizDocx, PNG_BYTES } from "@/test/docxFixtures";
 import { createExternalFile } from "@/test/fakes/FakeFilePicker";
@@ -32,7 +32,7 @@ function importBytes(bytes, { inspection, task, ...fileOverrides } = {}) {
 describe("importFile", () => {
 	test("adds the file to the Library", async () => {
 		await importBytes(PDF_BYTES, { name: "Paper 1.pdf" });
-		expect(listWorksheets(storage.database, PROFILE_ID)).toMatchObject([
+		expect(storage.database.select().from(worksheets).all()).toMatchObject([
 			{ title: "Paper 1", format: "pdf", pageCount: 4, fieldCount: 2 },
 		]);
 	});

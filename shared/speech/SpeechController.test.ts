@@ -1,5 +1,6 @@
 import { FakeKeyValueStore } from "@/test/fakes/FakeKeyValueStore";
 import { FakeSpeechSynthesizer } from "@/test/fakes/FakeSpeechSynthesizer";
+import { flushPromises } from "@/test/flushPromises";
 import { AudioFocus } from "../audio/AudioFocus";
 import { createSettingsStore } from "../settings/settingsStore";
 import { SpeechController } from "./SpeechController";
@@ -17,10 +18,6 @@ function createFixture({ isEnabled = true } = {}) {
 		onNotice: jest.fn(),
 	};
 	return { ...dependencies, speech: new SpeechController(dependencies) };
-}
-
-function flushPromises() {
-	return jest.advanceTimersByTimeAsync(0);
 }
 
 beforeEach(() => jest.useFakeTimers());

@@ -4,12 +4,12 @@ import type { ItemSummary } from "@/db/repositories/items";
 import { usePlatform } from "@/platform/PlatformContext";
 import { applyStorageChange } from "@/shared/data/applyStorageChange";
 import { copyItem } from "@/shared/items/copyItem";
-import { getLearnerName } from "@/shared/profiles/getLearnerName";
 import { useProfiles } from "@/shared/profiles/ProfileProvider";
 import { Button } from "@/ui/atoms/Button";
 import { OptionRow } from "@/ui/molecules/OptionRow";
 import { RowGroup } from "@/ui/molecules/RowGroup";
 import { showToast } from "@/ui/molecules/ToastHost";
+import { getLearnerName } from "../services/getLearnerName";
 
 export function CopyToLearnersForm({ item, onClose }: { item: ItemSummary; onClose(): void }): ReactElement {
 	const { t } = useTranslation("adult");

@@ -2,11 +2,11 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import type { Profile } from "@/db/schema/profiles";
-import { getLearnerName } from "@/shared/profiles/getLearnerName";
 import { AppText } from "@/ui/atoms/AppText";
 import { IconButton } from "@/ui/atoms/IconButton";
 import { SelectionMark } from "@/ui/atoms/SelectionMark";
 import { Touchable } from "@/ui/atoms/Touchable";
+import { getLearnerName } from "../services/getLearnerName";
 import { LearnerAvatar } from "./LearnerAvatar";
 import { styles } from "./LearnerRow.styles";
 

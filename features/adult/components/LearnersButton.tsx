@@ -2,9 +2,9 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useAdultGate } from "@/shared/adultPin/useAdultGate";
-import { getLearnerName } from "@/shared/profiles/getLearnerName";
 import { useProfiles } from "@/shared/profiles/ProfileProvider";
 import { Touchable } from "@/ui/atoms/Touchable";
+import { getLearnerName } from "../services/getLearnerName";
 import { LearnerAvatar } from "./LearnerAvatar";
 
 /** The active learner's avatar, which opens the list of learners. */

@@ -4,9 +4,9 @@ import type { Profile } from "@/db/schema/profiles";
 import { usePlatform } from "@/platform/PlatformContext";
 import { useAdultGate } from "@/shared/adultPin/useAdultGate";
 import { applyStorageChange } from "@/shared/data/applyStorageChange";
-import { getLearnerName } from "@/shared/profiles/getLearnerName";
 import { useProfiles } from "@/shared/profiles/ProfileProvider";
 import { requestConfirmation } from "@/ui/molecules/ConfirmationHost";
+import { getLearnerName } from "../services/getLearnerName";
 import { createLearner, deleteLearner } from "../services/learners";
 
 interface LearnerActions {

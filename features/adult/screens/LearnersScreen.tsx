@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { ScreenProps } from "@/shared/navigation/routes";
-import { getLearnerName } from "@/shared/profiles/getLearnerName";
 import { useProfiles } from "@/shared/profiles/ProfileProvider";
 import { Button } from "@/ui/atoms/Button";
 import { type MenuAction, MenuSheet } from "@/ui/molecules/MenuSheet";
@@ -14,6 +13,7 @@ import { ScreenScroll } from "@/ui/molecules/ScreenScroll";
 import { TextPromptSheet } from "@/ui/molecules/TextPromptSheet";
 import { LearnerRow } from "../components/LearnerRow";
 import { useLearnerActions } from "../hooks/useLearnerActions";
+import { getLearnerName } from "../services/getLearnerName";
 
 const MAX_NAME_LENGTH = 40;
 

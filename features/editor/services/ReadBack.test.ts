@@ -5,6 +5,7 @@ import { SpeechController } from "@/shared/speech/SpeechController";
 import { FakeEditorPage } from "@/test/fakes/FakeEditorPage";
 import { FakeKeyValueStore } from "@/test/fakes/FakeKeyValueStore";
 import { FakeSpeechSynthesizer } from "@/test/fakes/FakeSpeechSynthesizer";
+import { flushPromises } from "@/test/flushPromises";
 import { ReadBack } from "./ReadBack";
 
 const SENTENCES = [
@@ -31,10 +32,6 @@ function createFixture(settings = {}) {
 	const recordEvent = jest.fn();
 	const readBack = new ReadBack({ bridge, speech, settingsStore, recordEvent });
 	return { page, speech, synthesizer, recordEvent, readBack, disconnect: readBack.connect() };
-}
-
-function flushPromises() {
-	return jest.advanceTimersByTimeAsync(0);
 }
 
 async function completeSentences(page) {

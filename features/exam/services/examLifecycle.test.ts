@@ -1,7 +1,8 @@
 import { findDocument } from "@/db/repositories/documents";
 import { findActiveExamSession } from "@/db/repositories/examSessions";
 import { listItems } from "@/db/repositories/items";
-import { findWorksheet, listWorksheets } from "@/db/repositories/worksheets";
+import { findWorksheet } from "@/db/repositories/worksheets";
+import { worksheets } from "@/db/schema/worksheets";
 import { deleteItem } from "@/shared/items/deleteItem";
 import { createFakeStorage, PROFILE_ID } from "@/test/createFakeStorage";
 import { CANDIDATE, seedExam } from "@/test/seedExam";
@@ -53,7 +54,7 @@ describe("an exam on a paper that was used before", () => {
 
 	it("deletes its copy with the script", async () => {
 		await deleteItem(storage, PROFILE_ID, { type: "document", id: exam.documentId });
-		expect(listWorksheets(storage.database, PROFILE_ID)).toMatchObject([{ id: paper.id }]);
+		expect(storage.database.select().from(worksheets).all()).toMatchObject([{ id: paper.id }]);
 		expect([...storage.fileStore.files.keys()]).toEqual([paper.filePath]);
 	});
 });

@@ -1,9 +1,8 @@
 import { act, configure, screen } from "@testing-library/react-native";
-import { listWorksheets } from "@/db/repositories/worksheets";
+import { worksheets } from "@/db/schema/worksheets";
 import { AllowedToolsContext } from "@/shared/tools/AllowedToolsContext";
 import { getAllowedTools } from "@/shared/tools/allowedTools";
 import { createFakeServices } from "@/test/createFakeServices";
-import { PROFILE_ID } from "@/test/createFakeStorage";
 import { createQuizDocx } from "@/test/docxFixtures";
 import { createExternalFile } from "@/test/fakes/FakeFilePicker";
 import { renderScreen } from "@/test/renderScreen";
@@ -57,7 +56,7 @@ test("holds a file sent during an exam until afterwards, across a restart", asyn
 	const examRender = await renderHost(ACTIVE_EXAM);
 	await sendUrl(FILE_URL);
 	await examRender.unmountAsync();
-	expect(listWorksheets(services.database, PROFILE_ID)).toEqual([]);
+	expect(services.database.select().from(worksheets).all()).toEqual([]);
 	expect(services.fileStore.files.size).toBe(1);
 
 	services.filePicker.filesByUrl.clear();

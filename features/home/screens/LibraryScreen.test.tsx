@@ -1,5 +1,6 @@
 import { act, screen, userEvent } from "@testing-library/react-native";
 import { createFakeServices } from "@/test/createFakeServices";
+import { pressButtons } from "@/test/pressButtons";
 import { renderScreen } from "@/test/renderScreen";
 import { seedAdultPin } from "@/test/seedAdultPin";
 import { seedDocument, seedVocabBar } from "@/test/seedRecords";
@@ -24,10 +25,6 @@ function getListedTitles() {
 	return screen
 		.queryAllByRole("button", { name: /^Options for / })
 		.map((button) => button.props.accessibilityLabel.replace("Options for ", ""));
-}
-
-async function pressButtons(...names) {
-	for (const name of names) await userEvent.press(await screen.findByRole("button", { name }));
 }
 
 describe("LibraryScreen", () => {

@@ -5,13 +5,13 @@ import { useStore } from "zustand";
 import { useWriterFont } from "@/shared/fonts/useWriterFont";
 import type { AnswerField } from "@/shared/pdf/messages";
 import { useSettings } from "@/shared/settings/useSettings";
-import { ReadingSession } from "@/shared/speech/ReadingSession";
 import { useSpeech } from "@/shared/speech/SpeechProvider";
 import { useAllowedTools } from "@/shared/tools/AllowedToolsContext";
 import { AppText } from "@/ui/atoms/AppText";
 import { IconButton } from "@/ui/atoms/IconButton";
 import { MIN_TARGET_SIZE } from "@/ui/tokens/layout";
 import type { ReaderSession } from "../hooks/useReaderSession";
+import { ReadingSession } from "../services/ReadingSession";
 import { styles } from "./QuestionCard.styles";
 import { QuestionPicture } from "./QuestionPicture";
 

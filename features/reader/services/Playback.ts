@@ -1,7 +1,7 @@
 import type { ReadingPosition } from "@/db/schema/worksheets";
 import type { Direction, Sentence } from "@/shared/pdf/messages";
-import { ReadingSession } from "@/shared/speech/ReadingSession";
 import type { SpeechController } from "@/shared/speech/SpeechController";
+import { ReadingSession } from "./ReadingSession";
 import type { Viewer } from "./Viewer";
 
 export const START_POSITION: ReadingPosition = { pageIndex: 0, paragraphIndex: 0, characterOffset: 0 };

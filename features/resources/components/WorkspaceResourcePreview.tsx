@@ -3,10 +3,10 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { WorkspaceFile } from "@/api/contract/library";
 import { ITEM_APPEARANCES } from "@/shared/items/itemAppearance";
-import { WorkspacePreview } from "@/shared/workspace/WorkspacePreview";
 import { FieldHeading } from "@/ui/molecules/FieldHeading";
 import type { LoadedResource } from "../hooks/useResourcePreview";
 import { PreviewLayout } from "./PreviewLayout";
+import { WorkspacePreview } from "./WorkspacePreview";
 
 export function WorkspaceResourcePreview(resource: LoadedResource & { file: WorkspaceFile }): ReactElement {
 	const { t } = useTranslation(["resources", "common"]);

@@ -6,8 +6,8 @@ import { i18next } from "@/locales/i18n";
 import type { PlatformServices } from "@/platform/PlatformServices";
 import { appendTitleSuffix } from "@/shared/items/titles";
 import { createVocabBar } from "@/shared/vocabulary/createVocabBar";
-import { storeLibraryWorkspace } from "@/shared/workspace/storeLibraryWorkspace";
 import { findLocalCopy, type LocalItem } from "../model/localCopies";
+import { storeLibraryWorkspace } from "./storeLibraryWorkspace";
 
 export function listLocalItems(database: AppDatabase, profileId: string): LocalItem[] {
 	return [...listVocabBars(database, profileId), ...listWorkspaces(database, profileId)];

@@ -1,5 +1,6 @@
 import type { Cell } from "@/db/schema/workspaces";
 import { clampNumber } from "@/shared/math/clampNumber";
+import { countWrappedLines } from "@/shared/text/countWrappedLines";
 import { CELL_METRICS } from "@/shared/workspace/cellAppearance";
 import type { Size } from "@/shared/workspace/model/geometry";
 
@@ -29,23 +30,6 @@ function estimateTextWidth(text: string): number {
 	);
 }
 
-function countWrappedLines(paragraph: string, lineWidth: number): number {
-	let lineCount = 1;
-	let usedWidth = 0;
-	for (const word of paragraph.split(" ")) {
-		const wordWidth = estimateTextWidth(word);
-		if (usedWidth > 0 && usedWidth + wordWidth > lineWidth) {
-			lineCount++;
-			usedWidth = 0;
-		}
-		// A word that is wider than the line breaks across several.
-		const breakCount = Math.max(0, Math.ceil(wordWidth / lineWidth) - 1);
-		lineCount += breakCount;
-		usedWidth += wordWidth - breakCount * lineWidth + estimateTextWidth(" ");
-	}
-	return lineCount;
-}
-
 /** Returns the width of a cell that shows each of `lines` without wrapping it. */
 function getUnwrappedWidth(lines: string[]): number {
 	return Math.floor(Math.max(...lines.map(estimateTextWidth))) + 1 + TOTAL_PADDING;
@@ -56,10 +40,12 @@ export function ensureContentFits({ kind, text }: SizedContent, size: Size): Siz
 	const wordWidth = Math.min(MAX_LONG_TEXT_WIDTH, getUnwrappedWidth((text ?? "").split(/\s/)));
 	const w = Math.max(size.w, wordWidth, kind === "voice" ? DEFAULT_WIDTHS.voice : MIN_CELL_SIZE.w);
 	const paragraphs = text ? text.split("\n") : [];
-	const lineCount = paragraphs.reduce(
-		(sum, paragraph) => sum + countWrappedLines(paragraph, w - TOTAL_PADDING),
-		0,
-	);
+	const metrics = {
+		lineWidth: w - TOTAL_PADDING,
+		spaceWidth: estimateTextWidth(" "),
+		measureWord: estimateTextWidth,
+	};
+	const lineCount = paragraphs.reduce((sum, paragraph) => sum + countWrappedLines(paragraph, metrics), 0);
 	const contentHeight = MIN_MEDIA_HEIGHTS[kind] + lineCount * CELL_METRICS.lineHeight + TOTAL_PADDING;
 	return { w, h: Math.max(size.h, contentHeight, MIN_CELL_SIZE.h) };
 }

@@ -1,3 +1,5 @@
+import { countWrappedLines } from "../../text/countWrappedLines";
+
 const NARROW_CHARACTERS = "fijlrt.,'’";
 const WIDE_CHARACTERS = "mwMW@%&…—";
 // From here on, Unicode holds symbols, emoji and East Asian scripts, which fallback fonts draw at full width.
@@ -18,19 +20,10 @@ export function estimateTextWidth(text: string, characterWidthEm: number): numbe
 	return relativeWidth * characterWidthEm;
 }
 
-/** Wraps at spaces, and inside a word that is wider than the line. */
 export function estimateLineCount(text: string, lineWidthEm: number, characterWidthEm: number): number {
-	let lineCount = 0;
-	let remainingEm = 0;
-	for (const word of text.split(" ")) {
-		const wordEm = estimateTextWidth(word, characterWidthEm);
-		if (characterWidthEm + wordEm <= remainingEm) {
-			remainingEm -= characterWidthEm + wordEm;
-			continue;
-		}
-		const wordLineCount = Math.ceil(wordEm / lineWidthEm);
-		lineCount += wordLineCount;
-		remainingEm = wordLineCount * lineWidthEm - wordEm;
-	}
-	return lineCount;
+	return countWrappedLines(text, {
+		lineWidth: lineWidthEm,
+		spaceWidth: characterWidthEm,
+		measureWord: (word) => estimateTextWidth(word, characterWidthEm),
+	});
 }

@@ -1,6 +1,6 @@
+import { CELL_METRICS } from "@/shared/workspace/cellAppearance";
 import { createThemedStyles } from "@/ui/theme/theme";
 import { RADIUS, SPACING } from "@/ui/tokens/layout";
-import { CELL_METRICS } from "./cellAppearance";
 
 export const useStyles = createThemedStyles((colours) => ({
 	page: { overflow: "hidden", borderRadius: RADIUS.card, borderWidth: 1, borderColor: colours.border },

@@ -3,15 +3,15 @@ import { useTranslation } from "react-i18next";
 import { Text, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 import type { WorkspaceFile } from "@/api/contract/library";
+import { useWriterFont } from "@/shared/fonts/useWriterFont";
+import { useSettings } from "@/shared/settings/useSettings";
+import { useSpeech } from "@/shared/speech/SpeechProvider";
+import { getCellTextStyle, LINK_OPACITY } from "@/shared/workspace/cellAppearance";
+import { getBounds } from "@/shared/workspace/model/geometry";
+import { createLinkPath, LINK_WIDTH, needsArrowheads } from "@/shared/workspace/model/linkPath";
+import { fitViewport, projectPoint } from "@/shared/workspace/model/viewport";
 import { Touchable } from "@/ui/atoms/Touchable";
 import { SPACING } from "@/ui/tokens/layout";
-import { useWriterFont } from "../fonts/useWriterFont";
-import { useSettings } from "../settings/useSettings";
-import { useSpeech } from "../speech/SpeechProvider";
-import { getCellTextStyle, LINK_OPACITY } from "./cellAppearance";
-import { getBounds } from "./model/geometry";
-import { createLinkPath, LINK_WIDTH, needsArrowheads } from "./model/linkPath";
-import { fitViewport, projectPoint } from "./model/viewport";
 import { useStyles } from "./WorkspacePreview.styles";
 
 /** Draws a library workspace at the width of its parent, as tall as that needs. Tapping a cell speaks it. */

@@ -1,6 +1,6 @@
 import { createStore } from "zustand/vanilla";
-import type { TextRange } from "../text/words";
-import type { SpeechController } from "./SpeechController";
+import type { SpeechController } from "@/shared/speech/SpeechController";
+import type { TextRange } from "@/shared/text/words";
 
 export interface ReadingState<Sentence> {
 	status: "idle" | "playing" | "paused";

@@ -1,0 +1,4 @@
+/** Runs pending promise callbacks. Requires Jest's fake timers. */
+export function flushPromises() {
+	return jest.advanceTimersByTimeAsync(0);
+}
