@@ -1,10 +1,15 @@
-import type { ReactNode } from "react";
+import { createContext, createElement, type ReactNode, use } from "react";
 import { Dimensions, StyleSheet, Text, TextInput, type TextProps, type TextStyle } from "react-native";
 
 /** What React.forwardRef returns. */
 interface ForwardRefComponent {
 	render(props: TextProps, ref: unknown): ReactNode;
 }
+
+type ScalingProps = Pick<TextProps, "allowFontScaling" | "maxFontSizeMultiplier">;
+
+/** Nested text inherits these props. */
+const ScalingContext = createContext<ScalingProps>({});
 
 /** As on iOS and Android, the scale applies to fontSize and lineHeight, up to maxFontSizeMultiplier. */
 function getScaledStyle(props: TextProps, fontScale: number): TextStyle {
@@ -28,7 +33,11 @@ export function simulateFontScale(fontScale: number): void {
 	Dimensions.addEventListener("change", reportFontScale);
 	for (const component of [Text, TextInput] as unknown as ForwardRefComponent[]) {
 		const { render } = component;
-		component.render = (props, ref) =>
-			render({ ...props, style: [props.style, getScaledStyle(props, fontScale)] }, ref);
+		component.render = (props, ref) => {
+			const { allowFontScaling, maxFontSizeMultiplier } = { ...use(ScalingContext), ...props };
+			const scaling = { allowFontScaling, maxFontSizeMultiplier };
+			const style = [props.style, getScaledStyle({ ...props, ...scaling }, fontScale)];
+			return createElement(ScalingContext, { value: scaling }, render({ ...props, style }, ref));
+		};
 	}
 }

@@ -1,4 +1,5 @@
 import { createContext, type PropsWithChildren, type ReactElement, use, useMemo, useState } from "react";
+import { PixelRatio } from "react-native";
 import { listProfiles } from "@/db/repositories/profiles";
 import type { Profile } from "@/db/schema/profiles";
 import { usePlatform } from "@/platform/PlatformContext";
@@ -27,7 +28,7 @@ export function ProfileProvider({ children }: PropsWithChildren): ReactElement {
 		throw new Error("ProfileProvider requires at least one profile; call ensureDefaultProfile first");
 
 	const settingsStore = useMemo(
-		() => createSettingsStore(services, activeProfile.id),
+		() => createSettingsStore(services, activeProfile.id, PixelRatio.getFontScale()),
 		[services, activeProfile.id],
 	);
 	const profileState = useMemo<ProfileState>(

@@ -17,6 +17,8 @@ export type FontId = (typeof FONT_IDS)[number];
 /** American, British or Australian spelling. */
 export type SpellingVariant = Accent;
 
+const DEFAULT_FONT_SIZE = 20;
+
 const hexColourSchema = z.string().regex(/^#[0-9a-f]{6}$/i);
 
 const settingsSchema = z.object({
@@ -29,7 +31,7 @@ const settingsSchema = z.object({
 	/** Null follows `accent`. */
 	spellingVariant: z.enum(ACCENTS).nullable().catch(null),
 	font: z.enum(FONT_IDS).catch("atkinson"),
-	fontSize: z.int().min(FONT_SIZE_RANGE.min).max(FONT_SIZE_RANGE.max).catch(20),
+	fontSize: z.int().min(FONT_SIZE_RANGE.min).max(FONT_SIZE_RANGE.max).catch(DEFAULT_FONT_SIZE),
 	lineSpacing: z.number().min(LINE_SPACING_RANGE.min).max(LINE_SPACING_RANGE.max).catch(1.55),
 	textColour: hexColourSchema.catch("#1E2230"),
 	bgColour: hexColourSchema.catch("#FBF7EC"),
@@ -58,9 +60,10 @@ const ACCENTS_BY_REGION: Record<string, Accent> = {
 	NZ: "AU",
 };
 
-/** Validates stored settings. Each missing or invalid field takes its default, and the accent's follows `regionCode`. */
-export function parseSettings(storedSettings: object, regionCode: string | null): Settings {
-	return settingsSchema.parse({ accent: ACCENTS_BY_REGION[regionCode ?? ""], ...storedSettings });
+/** Validates stored settings. Each missing or invalid field takes its default, which can follow `regionCode` or the system's `fontScale`. */
+export function parseSettings(storedSettings: object, regionCode: string | null, fontScale = 1): Settings {
+	const fontSize = Math.min(FONT_SIZE_RANGE.max, Math.round(DEFAULT_FONT_SIZE * Math.max(1, fontScale)));
+	return settingsSchema.parse({ accent: ACCENTS_BY_REGION[regionCode ?? ""], fontSize, ...storedSettings });
 }
 
 export function getSpellingVariant(settings: Settings): SpellingVariant {

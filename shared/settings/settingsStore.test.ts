@@ -12,6 +12,14 @@ describe("parseSettings", () => {
 		expect(parseSettings({}, regionCode).accent).toBe(expectedAccent);
 	});
 
+	it.each([
+		[0.85, 20],
+		[1.3, 26],
+		[3.1, 48],
+	])("defaults fontScale %d to fontSize %d", (fontScale, expectedFontSize) => {
+		expect(parseSettings({}, "GB", fontScale).fontSize).toBe(expectedFontSize);
+	});
+
 	it("replaces only the invalid field", () => {
 		expect(parseSettings({ fontSize: 400, rate: 1.5 }, "GB")).toMatchObject({ fontSize: 20, rate: 1.5 });
 	});

@@ -12,10 +12,11 @@ export function getSettingsKey(profileId: string): string {
 export function createSettingsStore(
 	{ keyValueStore, regionCode }: Pick<PlatformServices, "keyValueStore" | "regionCode">,
 	profileId: string,
+	fontScale?: number,
 ): SettingsStore {
 	const storageKey = getSettingsKey(profileId);
 	const store = createStore<Settings>(() =>
-		parseSettings(JSON.parse(keyValueStore.getString(storageKey) ?? "{}"), regionCode),
+		parseSettings(JSON.parse(keyValueStore.getString(storageKey) ?? "{}"), regionCode, fontScale),
 	);
 	store.subscribe((settings) => keyValueStore.set(storageKey, JSON.stringify(settings)));
 	return store;

@@ -1,7 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { useBackButton } from "@/platform/useBackButton";
 import { AppText } from "@/ui/atoms/AppText";
 import { Button } from "@/ui/atoms/Button";
@@ -17,10 +17,12 @@ interface FindBarProps {
 	onClose(): void;
 }
 
+const MIN_REPLACEMENT_WIDTH = 120;
 const FIELD_PROPS = { isLabelHidden: true, autoCapitalize: "none", autoCorrect: false } as const;
 
 export function FindBar({ editor: { bridge }, canReplace, onClose }: FindBarProps): ReactElement {
 	const { t } = useTranslation("editor");
+	const { fontScale } = useWindowDimensions();
 	const [query, setQuery] = useState("");
 	const [replacement, setReplacement] = useState("");
 	const { matchCount, matchIndex } = useSearch(bridge, query);
@@ -63,14 +65,14 @@ export function FindBar({ editor: { bridge }, canReplace, onClose }: FindBarProp
 				<IconButton icon="close" label={t("find.close")} onPress={onClose} />
 			</View>
 			{canReplace && (
-				<View style={styles.row}>
+				<View style={[styles.row, styles.wrapping]}>
 					<TextField
 						{...FIELD_PROPS}
 						label={t("find.replacement")}
 						placeholder={t("find.replacement")}
 						value={replacement}
 						onChangeText={setReplacement}
-						containerStyle={styles.field}
+						containerStyle={[styles.field, { minWidth: MIN_REPLACEMENT_WIDTH * Math.min(2, fontScale) }]}
 						style={styles.input}
 					/>
 					<Button
