@@ -15,6 +15,7 @@ import { createScrollingPlugin } from "./scrolling";
 import { createSearchPlugins } from "./search";
 import { createSpellingCheckPlugin } from "./spelling/checking";
 import { createSpellingSelectionPlugin } from "./spelling/wordSelection";
+import { findStartPosition } from "./startPosition";
 import { createWordTrackingPlugin } from "./wordTracking";
 
 // Turns off the keyboard's corrections and underlines. Its dictation and composition still work.
@@ -68,7 +69,7 @@ export function createEditor(scroller: HTMLElement, options: LoadOptions): Edito
 		editorProps: { attributes: { ...INPUT_ATTRIBUTES, "aria-label": options.label } },
 	});
 
-	const defaultPosition = restrictionsStore.getState().isReadOnly ? 0 : bodySize;
+	const defaultPosition = restrictionsStore.getState().isReadOnly ? 0 : findStartPosition(editor.state.doc);
 	const $caret = editor.state.doc.resolve(Math.min(options.caretPosition ?? defaultPosition, bodySize));
 	editor.view.dispatch(editor.state.tr.setSelection(Selection.near($caret)));
 	return editor;
