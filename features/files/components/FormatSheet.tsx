@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import type { FileFormat } from "@/shared/files/fileFormats";
 import { Sheet } from "@/ui/molecules/Sheet";
@@ -10,12 +10,15 @@ export interface FormatSheetProps {
 	isVisible: boolean;
 	onClose(): void;
 	onChoose(format: FileFormat): void;
+	/** Shown above the formats. */
+	children?: ReactNode;
 }
 
-export function FormatSheet({ method, onChoose, ...sheetProps }: FormatSheetProps): ReactElement {
+export function FormatSheet({ method, onChoose, children, ...sheetProps }: FormatSheetProps): ReactElement {
 	const { t } = useTranslation("files");
 	return (
 		<Sheet {...sheetProps} title={t(`actions.${method}`)}>
+			{children}
 			<ChoiceCard
 				icon="file-word-box"
 				colour={TILE_COLOURS.blue}

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from "react";
+import { type ReactElement, type ReactNode, useState } from "react";
 import type { FileFormat } from "@/shared/files/fileFormats";
 import { FormatSheet, type FormatSheetProps } from "../components/FormatSheet";
 
@@ -12,6 +12,7 @@ interface FormatChoice {
 /** Asks for Word or PDF. The sheet closes before `onChoose` is called. */
 export function useFormatSheet(
 	onChoose: (method: ExportMethod, format: FileFormat) => Promise<void>,
+	fileNameRow?: ReactNode,
 ): FormatChoice {
 	const [method, setMethod] = useState<ExportMethod>("saveAs");
 	const [isVisible, setIsVisible] = useState(false);
@@ -32,7 +33,9 @@ export function useFormatSheet(
 				isVisible={isVisible}
 				onClose={() => setIsVisible(false)}
 				onChoose={chooseFormat}
-			/>
+			>
+				{fileNameRow}
+			</FormatSheet>
 		),
 	};
 }

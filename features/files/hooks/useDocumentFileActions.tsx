@@ -7,11 +7,14 @@ import { applyStorageChange } from "@/shared/data/applyStorageChange";
 import { requestConfirmation } from "@/ui/molecules/ConfirmationHost";
 import { showToast } from "@/ui/molecules/ToastHost";
 import type { FileAction } from "../components/FileActionTiles";
+import { FileNameRow } from "../components/FileNameRow";
 import { updateSavedCopy } from "../services/savedCopy";
 import { useDocumentExport } from "./useDocumentExport";
 import { useFormatSheet } from "./useFormatSheet";
 
 interface OpenDocument {
+	details: Pick<Document, "title">;
+	rename(title: string): void;
 	/** False until a new document has a row. */
 	isStored: boolean;
 	ensureStored(): void;
@@ -27,6 +30,8 @@ export interface DocumentFileActions {
 }
 
 export function useDocumentFileActions({
+	details,
+	rename,
 	isStored,
 	ensureStored,
 	autosave,
@@ -35,11 +40,14 @@ export function useDocumentFileActions({
 	const { t } = useTranslation("files");
 	const services = usePlatform();
 	const { exportDocument, repeatSaveAs } = useDocumentExport();
-	const { openFormatSheet, formatSheet } = useFormatSheet(async (method, format) => {
-		// An empty document needs a row to hold its sourceUri.
-		if (method === "saveAs") await applyStorageChange(ensureStored);
-		await exportDocument(await getLatestDocument(), method, format);
-	});
+	const { openFormatSheet, formatSheet } = useFormatSheet(
+		async (method, format) => {
+			// An empty document needs a row to hold its sourceUri.
+			if (method === "saveAs") await applyStorageChange(ensureStored);
+			await exportDocument(await getLatestDocument(), method, format);
+		},
+		<FileNameRow title={details.title} onRename={rename} />,
+	);
 
 	async function saveDocument(): Promise<void> {
 		const { id, profileId } = await getLatestDocument();
