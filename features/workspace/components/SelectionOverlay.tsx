@@ -25,15 +25,17 @@ interface SelectionOverlayProps {
 const BAR_GAP = 20;
 const ZOOM_CONTROLS_CLEARANCE = 64;
 
-/** Below the cell where that fits, otherwise above it, and always on screen. */
-function getBarPosition(cellFrame: Frame, screenSize: Size): Point {
+/** On the side away from the parent, which the writer taps to add the next idea, where that fits. Always on screen. */
+function getBarPosition(cellFrame: Frame, isParentBelow: boolean, screenSize: Size): Point {
 	"worklet";
 	const maxX = screenSize.w - BAR_SIZE.w - SPACING.sm;
 	const maxY = screenSize.h - BAR_SIZE.h - ZOOM_CONTROLS_CLEARANCE;
 	const belowY = cellFrame.y + cellFrame.h + BAR_GAP;
+	const aboveY = cellFrame.y - BAR_GAP - BAR_SIZE.h;
+	const isAbove = belowY > maxY || (isParentBelow && aboveY >= SPACING.sm);
 	return {
 		x: clampNumber(cellFrame.x + (cellFrame.w - BAR_SIZE.w) / 2, SPACING.sm, maxX),
-		y: clampNumber(belowY <= maxY ? belowY : cellFrame.y - BAR_GAP - BAR_SIZE.h, SPACING.sm, maxY),
+		y: clampNumber(isAbove ? aboveY : belowY, SPACING.sm, maxY),
 	};
 }
 
@@ -47,14 +49,17 @@ export function SelectionOverlay({
 }: SelectionOverlayProps): ReactElement {
 	const { t } = useTranslation("workspace");
 	const { editor } = commands;
+	const { cells, links } = editor.getContent().map;
+	const parentCellId = links.find((link) => link.toCellId === cell.id)?.fromCellId;
+	const isParentBelow = cells.some(({ id, y }) => id === parentCellId && y > cell.y);
 	const cellFrame = useDerivedValue(
 		() => projectFrame(layouts.get()[cell.id] ?? cell, viewport.get()),
 		[layouts, viewport, cell],
 	);
 	const barStyle = useAnimatedStyle(() => {
-		const { x, y } = getBarPosition(cellFrame.get(), screenSize);
+		const { x, y } = getBarPosition(cellFrame.get(), isParentBelow, screenSize);
 		return { transform: [{ translateX: x }, { translateY: y }] };
-	}, [cellFrame, screenSize]);
+	}, [cellFrame, isParentBelow, screenSize]);
 	const handleStyle = useAnimatedStyle(() => {
 		const { x, y, w, h } = cellFrame.get();
 		const offset = RESIZE_HANDLE_OFFSET - HANDLE_SIZE / 2;

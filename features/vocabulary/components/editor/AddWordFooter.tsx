@@ -10,6 +10,7 @@ import { TextField } from "@/ui/atoms/TextField";
 import { ScreenFooter } from "@/ui/molecules/ScreenFooter";
 import type { BarEditor } from "../../hooks/useBarEditor";
 import { useEntryValidation } from "../../hooks/useEntryValidation";
+import { useWindowShape } from "../../hooks/useWindowShape";
 import { useWordActions } from "../../hooks/useWordActions";
 import { MAX_LIST_LENGTH, parseWordList } from "../../model/parseWordList";
 import { styles } from "./AddWordFooter.styles";
@@ -38,6 +39,9 @@ export function AddWordFooter({
 	const validateEntry = useEntryValidation();
 	const { sortWords } = useWordActions(editor);
 	const { tab } = editor;
+	const windowShape = useWindowShape();
+	// Above the keyboard, the tools give their space to the words once there are any.
+	const hasListTools = !isKeyboardVisible || (tab.words.length === 0 && windowShape !== "short");
 	const entry = cleanEntry(typedWord);
 	const errorMessage = entry === "" ? undefined : validateEntry(entry, tab);
 	const canAdd = entry !== "" && errorMessage === undefined;
@@ -88,7 +92,7 @@ export function AddWordFooter({
 					style={styles.addButton}
 				/>
 			</View>
-			{!isKeyboardVisible && (
+			{hasListTools && (
 				<ScrollView
 					horizontal
 					keyboardShouldPersistTaps="handled"
