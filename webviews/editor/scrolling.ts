@@ -32,9 +32,11 @@ function observeVisibleBand(view: EditorView): PluginView {
 	const scroller = getScroller(view);
 	let previousBand: Band = { top: 0, bottom: Number.POSITIVE_INFINITY };
 	let previousWidth = 0;
+	let caretScrollTop: number | null = null;
 
 	function scrollToCaret(): void {
 		scrollToPosition(view, view.state.selection.head);
+		caretScrollTop = scroller.scrollTop;
 	}
 
 	/** Pads the text, so that its first and last lines can scroll into the band. */
@@ -44,7 +46,9 @@ function observeVisibleBand(view: EditorView): PluginView {
 		scroller.style.setProperty("--inset-bottom", `${scroller.clientHeight - band.bottom}px`);
 		// A band that only grows taller hides nothing, so the writer's scroll position is kept.
 		const hasShrunk = band.top > previousBand.top || band.bottom < previousBand.bottom;
-		if (hasShrunk || scroller.clientWidth !== previousWidth) scrollToCaret();
+		// During a rotation the band can be shorter than a line, which leaves the caret clipped once it grows.
+		const isFollowingCaret = scroller.scrollTop === caretScrollTop;
+		if (hasShrunk || isFollowingCaret || scroller.clientWidth !== previousWidth) scrollToCaret();
 		previousBand = band;
 		previousWidth = scroller.clientWidth;
 	}
