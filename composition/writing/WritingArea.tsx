@@ -1,6 +1,7 @@
 import { type ReactElement, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { useStore } from "zustand";
 import { DictateButton } from "@/features/dictation/components/DictateButton";
 import { DictationPreview } from "@/features/dictation/components/DictationPreview";
 import { useDictation } from "@/features/dictation/hooks/useDictation";
@@ -56,7 +57,9 @@ export function WritingArea({
 }: WritingAreaProps): ReactElement {
 	const { t } = useTranslation("editor");
 	const allowedTools = useAllowedTools();
-	const tools = isReadOnly ? { ...allowedTools, ...NO_EDITING_TOOLS } : allowedTools;
+	const hasLoadFailed = useStore(editor.store, (state) => state.status === "failed");
+	const canEdit = !isReadOnly && !hasLoadFailed;
+	const tools = canEdit ? allowedTools : { ...allowedTools, ...NO_EDITING_TOOLS };
 	const windowShape = useWindowShape();
 	const isWide = useIsWideLayout();
 	const readBack = useReadBack(editor, recordEvent);
@@ -90,7 +93,7 @@ export function WritingArea({
 				<Toolbar label={t("toolbar.label")}>
 					{tools.speech && <SpeakButton readBack={readBack} />}
 					{tools.dictation && <DictateButton dictation={dictation} />}
-					{tools.isUnrestricted && !isReadOnly && noteButton}
+					{tools.isUnrestricted && canEdit && noteButton}
 					{tools.prediction && (
 						<PredictButton isDisplaced={isPredictorDisplaced} onRestore={barDock.showKeyboard} />
 					)}
