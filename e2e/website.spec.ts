@@ -1,5 +1,5 @@
-import axe from "axe-core";
 import { createUniqueEmail } from "@/server/test/requests";
+import { findAccessibilityViolations } from "./support/findAccessibilityViolations";
 import { expect } from "./support/fixtures";
 import { test } from "./support/serverFixtures";
 import { submitDeletionCode, submitDeletionEmail, WEBSITE_STATES } from "./support/website";
@@ -11,12 +11,6 @@ function getTileTitles(page) {
 async function submitSearch(page, query) {
 	await page.getByRole("searchbox").fill(query);
 	await page.getByRole("button", { name: "Search" }).click();
-}
-
-async function findAccessibilityViolations(page) {
-	await page.evaluate(axe.source);
-	const { violations } = await page.evaluate("axe.run({ resultTypes: ['violations'] })");
-	return violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
 }
 
 test("a misspelt search leads to an item whose link opens the app", async ({ page, server }) => {

@@ -30,11 +30,12 @@ export function FieldButton({ field }: { field: AnswerField }): ReactElement {
 	}
 	const text = field.options?.find((option) => option.value === value)?.label ?? value;
 	const placeholder = field.kind === "dropdown" ? labels.chooseAnswer : labels.writeAnswer;
+	const visibleText = text || (isReadOnly ? "" : placeholder);
 	return (
 		<button
 			type="button"
 			className={`answer ${field.kind}`}
-			aria-label={[labels.answer, field.question, text].filter(Boolean).join(", ")}
+			aria-label={[labels.answer, field.question, visibleText].filter(Boolean).join(", ")}
 			{...commonProps}
 		>
 			{text || (!isReadOnly && <span className="placeholder">{placeholder}</span>)}
