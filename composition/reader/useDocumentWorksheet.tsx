@@ -23,7 +23,7 @@ export interface DocumentWorksheet {
 	/** The worksheet covers the writer's page, so the writing tools do not apply. */
 	isFullScreen: boolean;
 	toolbarButton: ReactElement | null;
-	renderPage(page: ReactElement): ReactElement;
+	renderPage(page: ReactElement, isCorrecting: boolean): ReactElement;
 }
 
 /** Connects a document to its worksheet: the Sheet button, the picker and the split view. */
@@ -83,11 +83,12 @@ export function useDocumentWorksheet(session: DocumentSession): DocumentWorkshee
 					onPress={toggleWorksheet}
 				/>
 			) : null,
-		renderPage: (page) => (
+		renderPage: (page, isCorrecting) => (
 			<>
 				<WorksheetSplit
 					reader={reader}
 					isOpen={isOpen}
+					isPageExpanded={isCorrecting}
 					isFullScreen={isFullScreen}
 					onToggleFullScreen={toggleFullScreen}
 					onOpenMenu={() => setOpenSheet("menu")}

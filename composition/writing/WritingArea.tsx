@@ -33,7 +33,7 @@ interface WritingAreaProps {
 	/** Set while the keyboard types into another field, such as Find. */
 	isPredictorHidden?: boolean;
 	/** Lays out the page with its overlays. Moving `page` to another parent restarts the WebView. */
-	renderPage?(page: ReactElement): ReactNode;
+	renderPage?(page: ReactElement, isCorrecting: boolean): ReactNode;
 	/** The voice note button, where the text can hold one. */
 	noteButton?: ReactNode;
 	/** ToolbarButtons after those of the writing tools. */
@@ -87,7 +87,9 @@ export function WritingArea({
 	);
 	return (
 		<>
-			<View style={[styles.fill, isWide && styles.wideMargins]}>{renderPage ? renderPage(page) : page}</View>
+			<View style={[styles.fill, isWide && styles.wideMargins]}>
+				{renderPage ? renderPage(page, isCorrecting) : page}
+			</View>
 			<ToolErrorBoundary editor={editor}>
 				<DictationPreview dictation={dictation} />
 				<Toolbar label={t("toolbar.label")}>

@@ -10,6 +10,8 @@ import { useStyles } from "./WorksheetSplit.styles";
 interface WorksheetSplitProps extends WorksheetPaneActions {
 	reader: ReaderSession | null;
 	isOpen: boolean;
+	/** Shrinks a worksheet above the page to its minimum, while a sheet covers the lower part of the page. */
+	isPageExpanded: boolean;
 	/** The writer's page. */
 	children: ReactNode;
 }
@@ -18,6 +20,7 @@ interface WorksheetSplitProps extends WorksheetPaneActions {
 export function WorksheetSplit({
 	reader,
 	isOpen,
+	isPageExpanded,
 	children,
 	...paneActions
 }: WorksheetSplitProps): ReactElement {
@@ -27,7 +30,12 @@ export function WorksheetSplit({
 	const [{ width, height }, setSize] = useState<{ width: number; height: number }>(windowSize);
 	const [fraction, setFraction] = useState(DEFAULT_SPLIT_FRACTION);
 	const isSideBySide = useIsWideLayout();
-	const { worksheetSize, hasControls } = getSplitLayout({ width, height, isSideBySide, fraction });
+	const { worksheetSize, hasControls } = getSplitLayout({
+		width,
+		height,
+		isSideBySide,
+		fraction: isPageExpanded && !isSideBySide ? 0 : fraction,
+	});
 
 	const divider = isOpen && !isFullScreen && (
 		<SplitDivider
