@@ -105,6 +105,17 @@ test("text copied before the exam cannot be pasted into the document or an answe
 	}
 });
 
+test("text cut from an answer can be pasted into the document", async ({ app, page }) => {
+	await launchExam(app);
+	await writeAnswer(app, "Good soil");
+	await page.keyboard.press("Shift+Home");
+	await page.keyboard.press("ControlOrMeta+x");
+	await app.tapButtons("Done");
+	await writeInDocument(app, "Reason: ");
+	await page.keyboard.press("ControlOrMeta+v");
+	await new EditorDriver(app).expectText("Reason: Good soil");
+});
+
 test("disallowed tools are hidden and inactive in the document and in an answer", async ({ app, page }) => {
 	const editor = new SpellingDriver(app);
 	await launchExam(app, { allowed: { speech: false } });
