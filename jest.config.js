@@ -28,7 +28,7 @@ module.exports = {
 			preset: "jest-expo",
 			testMatch: ["<rootDir>/**/*.test.tsx"],
 			transform: { "\\.bin$": "<rootDir>/test/binaryAssetTransformer.js" },
-			setupFiles: ["<rootDir>/test/setupNativeLibraries.js"],
+			setupFiles: ["<rootDir>/test/setupNativeLibraries.js", "<rootDir>/test/setupQueryTimers.js"],
 		},
 		{
 			...commonOptions,
