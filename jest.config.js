@@ -1,3 +1,4 @@
+const { availableParallelism } = require("node:os");
 const expoPreset = require("jest-expo/jest-preset");
 const { withTypescriptMapping } = require("jest-expo/src/preset/withTypescriptMapping");
 
@@ -13,6 +14,8 @@ const commonOptions = {
 
 module.exports = {
 	testTimeout: 60_000,
+	// More workers than this could exhaust PostgreSQL's default connection limit.
+	maxWorkers: Math.min(4, availableParallelism()),
 	workerIdleMemoryLimit: "1500MB",
 	projects: [
 		// withTypescriptMapping reads the "@/" import prefix from tsconfig.json, as the Expo preset does.

@@ -5,6 +5,7 @@ export default defineConfig({
 	testDir: "e2e",
 	testMatch: "*.spec.ts",
 	fullyParallel: true,
+	workers: 2,
 	forbidOnly: Boolean(process.env.CI),
 	timeout: 90_000,
 	expect: { timeout: 20_000 },

@@ -2,6 +2,7 @@ import { seedAdultPin } from "@/test/seedAdultPin";
 import { seedDocument } from "@/test/seedRecords";
 import { seedWritingEvents } from "@/test/seedWritingEvents";
 import { enterPin } from "./support/adultPin";
+import { EditorDriver } from "./support/EditorDriver";
 import { expect, test } from "./support/fixtures";
 
 function seedEssay(storage) {
@@ -18,6 +19,28 @@ async function openAnalytics(app, seed) {
 	await app.openItem("Essay");
 	await app.tapButtons("Menu", "Analytics");
 }
+
+test("20 written words, 5 of them predicted, show as 20 and 5", async ({ app, page }) => {
+	const editor = new EditorDriver(app);
+	await app.launchApp();
+	await editor.createDocument();
+	const predictions = {
+		"Deep under the grou": "ground",
+		"it is so hot that the pressu": "pressure",
+		"builds up becau": "because",
+		"rock melts insi": "inside",
+		"the mountai": "mountain",
+	};
+	for (const [typedText, predictedWord] of Object.entries(predictions)) {
+		await editor.typeText(typedText);
+		await app.tapButtons(predictedWord);
+	}
+	// The last word is still under the caret when the menu opens.
+	await editor.typeText("too");
+	await app.tapButtons("Menu", "Analytics");
+	await expect(page.getByText("20 words", { exact: true })).toBeVisible();
+	await expect(page.getByRole("group", { name: "From the predictor: 5" })).toBeVisible();
+});
 
 test("the PIN guards Analytics", async ({ app, page }) => {
 	await openAnalytics(app, async (storage) => {

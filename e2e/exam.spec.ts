@@ -166,7 +166,7 @@ test("the printed script has the cover sheet, the text and the answered paper, w
 	]);
 	for (const [index, text] of pageTexts.entries()) {
 		expect(text).toContain(`Page ${index + 1} of 4`);
-		expect(text).toContain("Name: Maya Okafor · Candidate number: 0412");
+		expect(text).toContain("Name: Learner A · Candidate number: 0412");
 	}
 });
 
@@ -184,5 +184,5 @@ test("a script opened from the Library is read-only and saves in the script layo
 	await expect(page.getByText(/^Read only/)).toBeVisible();
 	const parts = unzipSync(await reader.downloadFile("Menu", "Save as", "Word file (.docx)"));
 	expect(strFromU8(parts["word/document.xml"])).toMatch(/Exam cover sheet.*Destructive/);
-	expect(strFromU8(parts["word/header1.xml"])).toContain("Maya Okafor");
+	expect(strFromU8(parts["word/header1.xml"])).toContain("Learner A");
 });

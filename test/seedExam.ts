@@ -4,7 +4,7 @@ import { startExam } from "@/features/exam/services/examLifecycle";
 import { PROFILE_ID } from "./createFakeStorage";
 
 export const CANDIDATE = {
-	name: "Maya Okafor",
+	name: "Learner A",
 	candidateNumber: "0412",
 	centreNumber: "58231",
 	paper: "Geography 1",
