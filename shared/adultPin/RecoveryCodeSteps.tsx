@@ -27,18 +27,18 @@ export function EnterRecoveryCodeStep({ onVerified }: { onVerified(): void }): R
 	}
 
 	return (
-		<EmptyState
-			image="key-outline"
-			tileColour={TILE_COLOURS.yellow}
-			title={t("recovery.enterTitle")}
-			message={t("recovery.enterMessage")}
-		>
+		<>
+			<AppText role="heading" variant="subtitle">
+				{t("recovery.enterTitle")}
+			</AppText>
+			<AppText tone="textSecondary">{t("recovery.enterMessage")}</AppText>
 			<TextField
 				label={t("recovery.label")}
 				value={code}
 				onChangeText={setCode}
 				onSubmitEditing={submitCode}
 				error={lockoutMessage ?? (code === rejectedCode ? t("recovery.wrong") : undefined)}
+				autoFocus
 				autoCapitalize="characters"
 				autoComplete="off"
 				contextMenuHidden
@@ -47,7 +47,7 @@ export function EnterRecoveryCodeStep({ onVerified }: { onVerified(): void }): R
 				returnKeyType="go"
 			/>
 			<Button label={t("recovery.submit")} isDisabled={!canSubmit} onPress={submitCode} />
-		</EmptyState>
+		</>
 	);
 }
 
