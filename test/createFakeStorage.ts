@@ -25,7 +25,7 @@ export async function createFakeStorage() {
 	return {
 		connection,
 		database,
-		createId: () => randomUUID(),
+		createId: (): string => randomUUID(),
 		fileStore: new FakeFileStore(),
 		keyValueStore: new FakeKeyValueStore(),
 		secureStore: new FakeSecureStore(),

@@ -28,11 +28,11 @@ async function installStorage(
 			request.onupgradeneeded = () => request.result.createObjectStore("files");
 			await new Promise((resolve) => request.addEventListener("success", resolve));
 			const transaction = request.result.transaction("files", "readwrite");
-			for (const { path, base64 } of files)
-				transaction.objectStore("files").put(
-					Uint8Array.from(atob(base64), (character) => character.charCodeAt(0)),
-					path,
-				);
+			for (const { path, base64 } of files) {
+				const binaryText = atob(base64);
+				const bytes = new Uint8Array(binaryText.length).map((_, index) => binaryText.charCodeAt(index));
+				transaction.objectStore("files").put(bytes, path);
+			}
 			await new Promise((resolve) => transaction.addEventListener("complete", resolve));
 		},
 		{ files, values: [...keyValueStore.values] },
