@@ -1,5 +1,6 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
+import { AnalyticsRow } from "@/features/analytics/components/AnalyticsRow";
 import { ExamFinishedScreen } from "@/features/exam/screens/ExamFinishedScreen";
 import { useBackButton } from "@/platform/useBackButton";
 import type { ScreenProps } from "@/shared/navigation/routes";
@@ -14,6 +15,7 @@ export function FinishedExam({ documentId }: { documentId: string }): ReactEleme
 		<>
 			<ExamFinishedScreen
 				documentId={documentId}
+				analyticsRow={<AnalyticsRow documentId={documentId} />}
 				onPrint={() => runFileAction("print")}
 				onSaveAs={() => runFileAction("saveAs")}
 				onRead={() => navigation.navigate("Document", { documentId })}

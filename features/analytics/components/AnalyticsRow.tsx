@@ -5,7 +5,7 @@ import { AdultRow } from "@/shared/adultPin/AdultRow";
 
 interface AnalyticsRowProps {
 	documentId: string | null;
-	onCloseMenu(): void;
+	onCloseMenu?(): void;
 }
 
 export function AnalyticsRow({ documentId, onCloseMenu }: AnalyticsRowProps): ReactElement {

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { AppText } from "@/ui/atoms/AppText";
@@ -17,6 +17,7 @@ import { styles } from "./ExamFinishedScreen.styles";
 
 interface ExamFinishedScreenProps {
 	documentId: string;
+	analyticsRow: ReactNode;
 	onPrint(): void;
 	onSaveAs(): void;
 	onRead(): void;
@@ -25,6 +26,7 @@ interface ExamFinishedScreenProps {
 
 export function ExamFinishedScreen({
 	documentId,
+	analyticsRow,
 	onPrint,
 	onSaveAs,
 	onRead,
@@ -51,6 +53,7 @@ export function ExamFinishedScreen({
 				</View>
 				<RowGroup>
 					<ListRow icon="text-box-outline" label={t("finished.read")} onPress={onRead} />
+					{analyticsRow}
 				</RowGroup>
 				<RowGroup>
 					{listSessionRows(script).map(({ label, value }) => (
