@@ -32,7 +32,7 @@ test("tabs of a fresh install", async ({ app }) => {
 	await captureLargeText(app, "New document", "library-empty");
 	await app.openTab("Settings");
 	await captureLargeText(app, "Hear this voice", "settings");
-	await app.getButton(/^Spelling/).scrollIntoViewIfNeeded();
+	await app.getButton("Spelling, British").scrollIntoViewIfNeeded();
 	await captureLargeText(app, "Hear this voice", "settings-middle");
 	await app.getButton("About Penlight").scrollIntoViewIfNeeded();
 	await captureLargeText(app, "About Penlight", "settings-lower");
