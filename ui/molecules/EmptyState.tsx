@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
+import { useKeyboardHeight } from "@/platform/useKeyboardHeight";
 import { AppText } from "../atoms/AppText";
 import type { IconName } from "../atoms/Icon";
 import { IconTile } from "../atoms/IconTile";
@@ -24,9 +25,13 @@ export function EmptyState({
 	message,
 	children,
 }: EmptyStateProps): ReactElement {
+	// Above the keyboard, a small phone has room for the text only.
+	const isKeyboardVisible = useKeyboardHeight() > 0;
+	const illustration =
+		typeof image === "string" ? <IconTile icon={image} colour={tileColour} size={72} /> : image;
 	return (
 		<View style={styles.container}>
-			{typeof image === "string" ? <IconTile icon={image} colour={tileColour} size={72} /> : image}
+			{!isKeyboardVisible && illustration}
 			<View style={styles.text}>
 				<AppText role="heading" variant="subtitle" isCentred>
 					{title}
