@@ -17,7 +17,7 @@ test("the caret's line is visible after rotating and rotating back", async ({ ap
 	// A WebView's width can change before its height does.
 	for (const [width, height] of [
 		[844, 390],
-		[390, 330],
+		[390, 270],
 		[390, 844],
 	]) {
 		const getPageHeight = () => caretLine.evaluate(() => innerHeight);
