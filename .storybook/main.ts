@@ -1,4 +1,5 @@
 import type { StorybookConfig } from "@storybook/react-native-web-vite";
+import { mergeConfig } from "vite";
 
 const config: StorybookConfig = {
 	stories: ["../ui/**/*.stories.tsx"],
@@ -6,6 +7,9 @@ const config: StorybookConfig = {
 		name: "@storybook/react-native-web-vite",
 		options: { pluginReactOptions: { babel: { plugins: ["react-native-worklets/plugin"] } } },
 	},
+	// expo-modules-core imports declared classes without `import type`, which the dependency optimiser rejects.
+	viteFinal: (viteConfig) =>
+		mergeConfig(viteConfig, { optimizeDeps: { rolldownOptions: { shimMissingExports: true } } }),
 };
 
 export default config;
