@@ -24,8 +24,14 @@ export class MessageBridge<Outgoing extends Message, Incoming extends Message> {
 	receive(data: string): void {
 		if (data === this.lastReceivedData) return;
 		this.lastReceivedData = data;
-		const message = JSON.parse(data);
-		for (const handlers of [...this.handlerMaps]) handlers[message.type as Incoming["type"]]?.(message);
+		this.dispatchMessage(JSON.parse(data));
+	}
+
+	/** Passes `message` to this end's subscribers. */
+	dispatchMessage(message: Incoming): void {
+		const type: Incoming["type"] = message.type;
+		for (const handlers of [...this.handlerMaps])
+			handlers[type]?.(message as Extract<Incoming, { type: typeof type }>);
 	}
 
 	/** Returns the unsubscribe function. */

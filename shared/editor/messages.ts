@@ -4,6 +4,7 @@ import type { WritingEventType } from "@/db/schema/writingEvents";
 import type { SpellingCommand, SpellingEvent } from "../spelling/spellingMessages";
 import type { CaretContext, InsertionSource } from "../text/TextTarget";
 import type { TextRange } from "../text/words";
+import type { BlockEdit } from "./blockEdit";
 import type { MessageBridge } from "./MessageBridge";
 
 export const TOGGLE_FORMATS = [
@@ -117,6 +118,8 @@ export type EditorEvent =
 	| { type: "loadFailed" }
 	| { type: "snapshot"; snapshot: EditorSnapshot }
 	| { type: "content"; contentId: string; body: RichTextNode }
+	/** Everything that has changed since the last "content" event. */
+	| { type: "unsentEdit"; contentId: string; edit: BlockEdit }
 	| { type: "flushed"; requestId: number }
 	| { type: "writingEvent"; eventType: WritingEventType; count: number }
 	| { type: "wordCompleted"; text: string }

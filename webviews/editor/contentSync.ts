@@ -2,6 +2,7 @@ import { Plugin, type PluginView } from "@tiptap/pm/state";
 import type { EditorView } from "@tiptap/pm/view";
 import debounce from "lodash.debounce";
 import { bridge } from "./bridge";
+import { findBlockEdit } from "./findBlockEdit";
 import { createSnapshot } from "./snapshot";
 import { logOpenWord } from "./wordTracking";
 
@@ -27,6 +28,11 @@ function startContentSync(view: EditorView, contentId: string): PluginView {
 		bridge.send({ type: "content", contentId, body: sentDoc.toJSON() });
 	}
 
+	function sendUnsentEdit(): void {
+		const edit = findBlockEdit(sentDoc, view.state.doc);
+		if (edit) bridge.send({ type: "unsentEdit", contentId, edit });
+	}
+
 	function syncContent(): void {
 		sendContent();
 		sendSnapshot();
@@ -42,7 +48,10 @@ function startContentSync(view: EditorView, contentId: string): PluginView {
 
 	return {
 		update: (_view, previousState) => {
-			if (view.state.doc !== previousState.doc) scheduleContent();
+			if (view.state.doc !== previousState.doc) {
+				sendUnsentEdit();
+				scheduleContent();
+			}
 			sendSnapshot();
 		},
 		destroy: () => {
@@ -55,7 +64,7 @@ function startContentSync(view: EditorView, contentId: string): PluginView {
 	};
 }
 
-/** Keeps the app current: a bounded snapshot on every change, and the whole body when typing pauses. */
+/** Keeps the app current: a bounded snapshot and edit on every change, and the whole body when typing pauses. */
 export function createContentSyncPlugin(contentId: string): Plugin {
 	return new Plugin({ view: (view) => startContentSync(view, contentId) });
 }

@@ -64,6 +64,7 @@ export function useEditor(options: EditorOptions): EditorController {
 			if (appState !== "active") void editor.flush();
 		});
 		return () => {
+			if (editor.recoverUnsentEdit()) getOptions().onFlush?.();
 			unsubscribe();
 			removeBlurListener();
 			appStateSubscription.remove();

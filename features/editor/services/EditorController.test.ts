@@ -27,6 +27,18 @@ describe("EditorController", () => {
 		expect(getPlainText(page.getLastCommand("load").body)).toBe("Rock melts.");
 	});
 
+	it("gives a restarted page the edit that followed the last body", () => {
+		const { page } = createEditor("Rock");
+		const blocks = [{ type: "paragraph", content: [{ type: "text", text: "Rock melts" }] }];
+		page.sendEvent({
+			type: "unsentEdit",
+			contentId: page.getLastCommand("load").contentId,
+			edit: { startIndex: 0, endIndex: 1, blocks },
+		});
+		restartPage(page);
+		expect(getPlainText(page.getLastCommand("load").body)).toBe("Rock melts");
+	});
+
 	it("gives a restarted page its settings before its body", () => {
 		const { page, editor } = createEditor();
 		editor.applyPageSetting({ type: "setRestrictions", restrictions: { isPasteRestricted: true } });

@@ -2,6 +2,7 @@ import { createStore } from "zustand/vanilla";
 import { shallow } from "zustand/vanilla/shallow";
 import type { RichTextNode } from "@/db/schema/richText";
 import type { EditorHostHandle } from "@/platform/EditorHost";
+import { applyBlockEdit, type BlockEdit } from "@/shared/editor/blockEdit";
 import { MessageBridge } from "@/shared/editor/MessageBridge";
 import type {
 	AppBridge,
@@ -54,6 +55,7 @@ export class EditorController implements TextTarget {
 	private readonly pageSettings = new Map<PageSetting["type"], PageSetting>();
 	private readonly obstructions = new Map<string, Rectangle>();
 	private readonly flushListeners = new Set<() => void>();
+	private unsentEdit: BlockEdit | null = null;
 	private isPageReady = false;
 	private lastFlushRequestId = 0;
 
@@ -72,7 +74,12 @@ export class EditorController implements TextTarget {
 			loadFailed: () => this.store.setState({ status: "failed" }),
 			snapshot: ({ snapshot }) => this.applySnapshot(snapshot),
 			content: ({ contentId, body }) => {
-				if (contentId === this.content.contentId) this.store.setState({ body, text: getPlainText(body) });
+				if (contentId !== this.content.contentId) return;
+				this.unsentEdit = null;
+				this.store.setState({ body, text: getPlainText(body) });
+			},
+			unsentEdit: ({ contentId, edit }) => {
+				if (contentId === this.content.contentId) this.unsentEdit = edit;
 			},
 		});
 	}
@@ -128,6 +135,7 @@ export class EditorController implements TextTarget {
 		if (content.contentId === this.content.contentId) return;
 		void this.flush();
 		this.content = content;
+		this.unsentEdit = null;
 		this.store.setState({ body: content.body, text: getPlainText(content.body), caretPosition: null });
 		this.loadContent();
 	}
@@ -140,6 +148,14 @@ export class EditorController implements TextTarget {
 		for (const listener of this.flushListeners) listener();
 		if (this.store.getState().status === "loaded" && this.hostRef.current) await this.requestFlush();
 		return this.store.getState().body;
+	}
+
+	/** Emits the "content" event that a terminated or unmounted page could not send. Returns whether there was one. */
+	recoverUnsentEdit(): boolean {
+		if (!this.unsentEdit) return false;
+		const body = applyBlockEdit(this.store.getState().body, this.unsentEdit);
+		this.bridge.dispatchMessage({ type: "content", contentId: this.content.contentId, body });
+		return true;
 	}
 
 	private requestFlush(): Promise<void> {
@@ -159,6 +175,7 @@ export class EditorController implements TextTarget {
 	}
 
 	private restorePage(): void {
+		this.recoverUnsentEdit();
 		this.isPageReady = true;
 		for (const setting of this.pageSettings.values()) this.bridge.send(setting);
 		this.loadContent();
