@@ -5,7 +5,7 @@ import { seedDocument, seedWorksheet } from "@/test/seedRecords";
 import { expect, test } from "./support/fixtures";
 import { pickFile } from "./support/pickFile";
 import { ReaderDriver } from "./support/ReaderDriver";
-import { dragByTouch } from "./support/touch";
+import { dragByTouch, flickByTouch } from "./support/touch";
 
 const LONG_FILE_PAGES = Array.from({ length: 30 }, (_, index) => [`This is part ${index + 1} of the story.`]);
 
@@ -67,6 +67,15 @@ test("a placed answer box keeps its frame and its answer", async ({ app }) => {
 		x: expect.closeTo(placedFrame.x + 40, -0.5),
 		width: expect.closeTo(placedFrame.width - 80, -0.5),
 	});
+});
+
+test("a button works straight after a box is flicked", async ({ app }) => {
+	const reader = new ReaderDriver(app);
+	await reader.openFile(await createTextPdf([["1. What is magma?"]]));
+	await reader.placeBox(0.3, 0.21);
+	await flickByTouch(reader.getAnswer("1. What is magma?"), 0, 150);
+	await app.tapButtons("Write");
+	await expect(reader.editor.frame.getByRole("textbox", { name: "Your answer" })).toBeFocused();
 });
 
 test("a saved copy has the answers of every kind of field", async ({ app, page }) => {

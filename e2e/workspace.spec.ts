@@ -2,7 +2,7 @@ import { seedWorkspace } from "@/test/seedRecords";
 import { EditorDriver } from "./support/EditorDriver";
 import { expect } from "./support/fixtures";
 import { test } from "./support/serverFixtures";
-import { dragByTouch, holdTouch } from "./support/touch";
+import { dragByTouch, flickByTouch, holdTouch } from "./support/touch";
 import { recordNote } from "./support/voice";
 import { addIdea, choosePhoto, pinchOpen } from "./support/workspace";
 
@@ -47,6 +47,13 @@ test("a link follows a cell during its drag, and one undo reverts the drag", asy
 	await expect.poll(() => app.queryDatabase("SELECT x, y FROM cells")).toContainEqual({ x: 80, y: 210 });
 	await app.tapButtons("Undo");
 	await expect(linkPath).toHaveAttribute("d", originalPath);
+});
+
+test("Undo works straight after a cell is flicked", async ({ app }) => {
+	await openSeededWorkspace(app);
+	await flickByTouch(app.getButton("Causes"), 0, 150);
+	await app.tapButtons("Undo");
+	await expect(app.getButton("Redo")).toBeEnabled();
 });
 
 test("the handle resizes the selected cell", async ({ app, page }) => {

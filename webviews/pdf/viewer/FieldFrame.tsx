@@ -1,9 +1,9 @@
-import { type DOMAttributes, type PointerEvent, type ReactElement, useRef } from "react";
+import { type DOMAttributes, type PointerEvent, type ReactElement, useEffect, useRef } from "react";
 import type { AnswerBox } from "@/db/schema/worksheets";
 import { moveBox, resizeBox } from "@/shared/pdf/answers";
 import type { AnswerField } from "@/shared/pdf/messages";
 import { app } from "../appConnection";
-import { pageElements } from "./elements";
+import { pageElements, scroller } from "./elements";
 import { FieldButton } from "./FieldButton";
 import { useViewerState } from "./viewerStore";
 
@@ -20,8 +20,22 @@ interface Drag {
 }
 
 /** Dragging the box moves it, and dragging its corner handle resizes it. The app hears of the result on release. */
-function useBoxDrag({ fieldName, pageIndex, x, y, w, h }: AnswerBox): DOMAttributes<HTMLElement> {
+function useBoxDrag(
+	{ fieldName, pageIndex, x, y, w, h }: AnswerBox,
+	isSelected: boolean,
+): DOMAttributes<HTMLElement> {
 	const dragRef = useRef<Drag>(null);
+
+	// Despite `touch-action: none`, Chromium follows a fast drag with an invisible fling, and discards the tap that
+	// interrupts it. React's touch listeners are passive, so they cannot prevent that.
+	useEffect(() => {
+		if (!isSelected) return;
+		function preventFling(event: TouchEvent): void {
+			if (dragRef.current?.currentBox) event.preventDefault();
+		}
+		scroller.addEventListener("touchmove", preventFling, { passive: false });
+		return () => scroller.removeEventListener("touchmove", preventFling);
+	}, [isSelected]);
 
 	function startDrag({ clientX, clientY, target }: PointerEvent): void {
 		dragRef.current = {
@@ -53,6 +67,7 @@ function useBoxDrag({ fieldName, pageIndex, x, y, w, h }: AnswerBox): DOMAttribu
 		dragRef.current = null;
 	}
 
+	if (!isSelected) return {};
 	return {
 		onPointerDown: startDrag,
 		onPointerMove: updateDrag,
@@ -64,7 +79,7 @@ function useBoxDrag({ fieldName, pageIndex, x, y, w, h }: AnswerBox): DOMAttribu
 /** Positions a field on the drawn page. */
 export function FieldFrame({ field }: { field: AnswerField }): ReactElement {
 	const isSelected = useViewerState((state) => state.selectedBoxName === field.fieldName);
-	const dragHandlers = useBoxDrag(field);
+	const dragHandlers = useBoxDrag(field, isSelected);
 	const [left, top, width, height] = [field.x, field.y, field.w, field.h].map(
 		(fraction) => `${fraction * 100}%`,
 	);
@@ -73,7 +88,7 @@ export function FieldFrame({ field }: { field: AnswerField }): ReactElement {
 			className="field-frame"
 			data-selected={isSelected}
 			style={{ left, top, width, height }}
-			{...(isSelected && dragHandlers)}
+			{...dragHandlers}
 		>
 			<FieldButton field={field} />
 			{isSelected && <div className="resize-handle" />}
