@@ -6,7 +6,7 @@ import type { EmbeddedPicture } from "../text/EmbeddedPicture";
 
 /** A kind of Word content that rich text cannot hold. */
 export type DocxOmission =
-	"headers" | "colours" | "links" | "comments" | "pictures" | "diagrams" | "drawings" | "objects";
+	"headers" | "colours" | "styling" | "links" | "comments" | "pictures" | "diagrams" | "drawings" | "objects";
 
 export interface DocxContent {
 	body: RichTextNode;

@@ -121,6 +121,15 @@ describe("pictures", () => {
 
 test.each([
 	[["colours"], `<w:p>${createRunXml("Red", '<w:color w:val="FF0000"/>')}</w:p>`, {}],
+	[["styling"], `<w:p>${createRunXml("Big", '<w:sz w:val="48"/>')}</w:p>`, {}],
+	[["styling"], `<w:p>${createRunXml("Comic", '<w:rFonts w:ascii="Comic Sans MS"/>')}</w:p>`, {}],
+	[["styling"], '<w:p><w:pPr><w:ind w:left="720"/></w:pPr></w:p>', {}],
+	[
+		["styling"],
+		'<w:tbl><w:tr><w:tc><w:tcPr><w:shd w:fill="FFFF00"/></w:tcPr><w:p/></w:tc></w:tr></w:tbl>',
+		{},
+	],
+	[[], '<w:p><w:pPr><w:ind w:left="0"/><w:shd w:fill="auto"/></w:pPr></w:p>', {}],
 	[["headers"], "<w:p/>", { header: createParagraphXml("Name:") }],
 	[[], "<w:p/>", { footer: createParagraphXml("Page 1 of 2") }],
 	[["pictures"], PICTURE_XML, { image: strToU8("EMF") }],

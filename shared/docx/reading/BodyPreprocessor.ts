@@ -1,6 +1,7 @@
 import escapeHtml from "escape-html";
 import type { EmbeddedPicture } from "../../text/EmbeddedPicture";
 import type { DocxOmission } from "../docx";
+import { hasFontOrShading, hasIndent } from "./directStyling";
 import type { DocumentParts } from "./documentParts";
 import { detectImageType, findPictureReferences, type PictureReference } from "./drawings";
 import { formatEquation } from "./equations";
@@ -105,8 +106,12 @@ export class BodyPreprocessor {
 				return this.omitContent("comments");
 			case "w:altChunk":
 				return this.omitContent("objects");
+			case "w:tcPr":
+				if (hasFontOrShading(element)) this.omissions.add("styling");
+				return serialiseElement(element, this.rewriteChildren(element));
 			case "w:pPr":
 			case "w:rPr":
+				return hasFontOrShading(element) ? this.omitContent("styling") : "";
 			case "w:tblPr":
 			case "w:bookmarkStart":
 			case "w:moveFrom":
@@ -145,6 +150,7 @@ export class BodyPreprocessor {
 		const styleId = getChildValue(findChild(paragraph, "w:pPr"), "w:pStyle");
 		const properties = this.styles.resolveProperties(paragraph, "w:pPr", [styleId]);
 		const marker = this.listCounter.countParagraph(properties);
+		if (!marker && hasIndent(findChild(paragraph, "w:pPr"))) this.omissions.add("styling");
 		const format = getParagraphFormat(properties, this.styles.getName(styleId), marker);
 		const bookmark = `paragraph-${this.formatsByBookmark.size}`;
 		this.formatsByBookmark.set(bookmark, format);
