@@ -56,22 +56,25 @@ test("undo brings back a deleted chip, whose audio survives a restart", async ({
 	await expect(chip).toHaveAttribute("data-time", /0:0[12]/);
 });
 
-test("a chip pasted into another document leaves no reference to the first one's audio", async ({
+test("a chip cut from one document and pasted into another plays from its own copy of the audio", async ({
 	app,
 	page,
 }) => {
 	await editor.typeText("Plan ");
 	await app.tapButtons("Note");
-	await recordNote(app, 1);
+	await recordNote(app, 3);
 	await editor.focusEnd();
 	await page.keyboard.press("Control+a");
-	await page.keyboard.press("Control+c");
+	await page.keyboard.press("Control+x");
 	await app.tapButtons("Back");
 	await app.openItem("Other essay");
 	await editor.focusEnd();
 	await page.keyboard.press("Control+v");
 	await expect(editor.textBox).toContainText("Plan");
-	await expect(editor.frame.locator(".voice-chip")).toHaveCount(0);
+	const chip = editor.frame.locator(".voice-chip");
+	await chip.tap();
+	await expect(chip).toContainClass("playing");
+	expect(await app.queryDatabase("SELECT DISTINCT audioPath FROM voiceNotes")).toHaveLength(2);
 });
 
 test("dictation previews partial results and inserts final ones with punctuation", async ({ app, page }) => {

@@ -5,10 +5,11 @@ import { startPage } from "@/webviews/editor/startPage";
 
 const EMPTY_RECTANGLE = { left: 0, right: 0, top: 0, bottom: 0, width: 0, height: 0 };
 
-// jsdom has no layout and no font loading.
+// jsdom has no layout, font loading or clipboard.
 Range.prototype.getClientRects = () => [];
 Range.prototype.getBoundingClientRect = () => EMPTY_RECTANGLE;
 document.fonts = new EventTarget();
+globalThis.ClipboardEvent = Event;
 globalThis.ResizeObserver = class {
 	observe() {}
 	disconnect() {}
@@ -92,7 +93,8 @@ export class EditorPageDriver {
 	}
 
 	pasteHtml(html) {
-		this.view.pasteHTML(html, new Event("paste"));
+		const clipboardData = { getData: () => html, files: [] };
+		this.view.pasteHTML(html, Object.assign(new Event("paste"), { clipboardData }));
 	}
 
 	/** Returns the HTML that copying the selection puts on the clipboard. */

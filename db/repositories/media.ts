@@ -13,6 +13,10 @@ export function listVoiceNotes(database: AppDatabase, itemId: string): VoiceNote
 		.all();
 }
 
+export function findVoiceNote(database: AppDatabase, voiceNoteId: string): VoiceNote | undefined {
+	return database.select().from(voiceNotes).where(eq(voiceNotes.id, voiceNoteId)).get();
+}
+
 export function insertVoiceNote(database: AppDatabase, voiceNote: VoiceNote): void {
 	database.insert(voiceNotes).values(voiceNote).run();
 	notifyDataChange("media");
@@ -30,6 +34,10 @@ export function listPictures(database: AppDatabase, documentId: string): Picture
 		.where(eq(pictures.documentId, documentId))
 		.orderBy(pictures.id)
 		.all();
+}
+
+export function findPicture(database: AppDatabase, pictureId: string): Picture | undefined {
+	return database.select().from(pictures).where(eq(pictures.id, pictureId)).get();
 }
 
 export function insertPicture(database: AppDatabase, picture: Picture): void {

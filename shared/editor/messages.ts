@@ -70,6 +70,12 @@ export interface Restrictions {
 	isPasteRestricted: boolean;
 }
 
+export interface MediaCopy {
+	sourceId: string;
+	/** Null when the source could not be copied. */
+	copyId: string | null;
+}
+
 /** Commands whose effect lasts across `load`. The app repeats the latest of each when the page restarts. */
 export type PageSetting =
 	| { type: "setCssVariables"; variables: Record<string, string> }
@@ -105,6 +111,7 @@ export type EditorCommand =
 	| { type: "setVoiceChip"; voiceNoteId: string; isPlaying: boolean; timeText: string; label: string }
 	| { type: "highlightSentence"; sentenceId: number; word: TextRange | null; shouldScroll: boolean }
 	| { type: "clearHighlight" }
+	| { type: "pasteWithMedia"; html: string; copies: MediaCopy[] }
 	| ({ type: "setPicture"; pictureId: string; dataUri: string } & Pick<
 			Picture,
 			"width" | "height" | "altText"
@@ -129,6 +136,9 @@ export type EditorEvent =
 	| { type: "voiceChipMounted"; voiceNoteId: string }
 	| { type: "voiceChipToggled"; voiceNoteId: string }
 	| { type: "pictureRequested"; pictureId: string }
+	/** The paste of `html` waits for "pasteWithMedia". Other documents own `mediaIds`. */
+	| { type: "mediaCopyRequested"; html: string; mediaIds: string[] }
+	| { type: "mediaNotPasted" }
 	/** Sent only while paste is restricted. `text` has no whitespace. */
 	| { type: "textCopied"; text: string }
 	| { type: "pasteBlocked" };

@@ -7,6 +7,7 @@ import { createClipboardPlugin } from "./clipboard";
 import { createCommandsPlugin } from "./commands";
 import { createContentSyncPlugin } from "./contentSync";
 import { createInsertionPlugin } from "./insertion";
+import { createMediaPastePlugin } from "./mediaPaste";
 import { restrictionsStore } from "./pageSettings";
 import { createReadBackPlugin } from "./readBack";
 import { createReadOnlyPlugin } from "./readOnly";
@@ -40,6 +41,7 @@ export function createEditor(scroller: HTMLElement, options: LoadOptions): Edito
 			return [
 				createReadOnlyPlugin(),
 				createClipboardPlugin(),
+				createMediaPastePlugin(),
 				createInsertionPlugin(this.editor),
 				createCommandsPlugin(this.editor),
 				createContentSyncPlugin(options.contentId),

@@ -12,6 +12,7 @@ import { createBodyColumns } from "@/shared/text/richText";
 import type { DocumentColumns, DocumentDraft } from "../services/DocumentDraft";
 import type { EditorController } from "../services/EditorController";
 import { useEditor } from "./useEditor";
+import { useMediaPaste } from "./useMediaPaste";
 import { usePictureLoader } from "./usePictureLoader";
 
 /** Every function keeps its identity between renders. */
@@ -62,6 +63,7 @@ export function useDocumentSession(draft: DocumentDraft, isReadOnly = false): Do
 		onFlush: () => autosave.flush(),
 	});
 	usePictureLoader(editor.bridge, id);
+	useMediaPaste(editor.bridge, draft);
 
 	// Declared after useAutosave, so that it runs after the last save.
 	useEffect(

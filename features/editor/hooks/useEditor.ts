@@ -55,6 +55,7 @@ export function useEditor(options: EditorOptions): EditorController {
 			flushed: () => getOptions().onFlush?.(),
 			writingEvent: ({ eventType, count }) => getOptions().recordEvent(eventType, count),
 			pasteBlocked: () => showToast({ message: t("pasteBlocked") }),
+			mediaNotPasted: () => showToast({ message: t("mediaNotPasted") }),
 		});
 		const removeBlurListener = navigation.addListener("blur", () => {
 			editor.blur();
