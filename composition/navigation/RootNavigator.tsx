@@ -12,6 +12,7 @@ import { ResourcePreviewScreen } from "@/features/resources/screens/ResourcePrev
 import { AboutScreen } from "@/features/settings/screens/AboutScreen";
 import { ColourSettingsScreen } from "@/features/settings/screens/ColourSettingsScreen";
 import { FontSettingsScreen } from "@/features/settings/screens/FontSettingsScreen";
+import { LicencesScreen } from "@/features/settings/screens/LicencesScreen";
 import { MyWordsScreen } from "@/features/spelling/screens/MyWordsScreen";
 import type { RootRoutes } from "@/shared/navigation/routes";
 import { useAllowedTools } from "@/shared/tools/AllowedToolsContext";
@@ -62,6 +63,7 @@ export function RootNavigator(): ReactElement {
 					<Stack.Screen name="ColourSettings" component={ColourSettingsScreen} />
 					<Stack.Screen name="MyWords" component={MyWordsScreen} />
 					<Stack.Screen name="About" component={AboutScreen} />
+					<Stack.Screen name="Licences" component={LicencesScreen} />
 					<Stack.Screen name="AdultPin" component={AdultPinScreen} />
 					<Stack.Screen name="Learners" component={LearnersScreen} />
 					<Stack.Screen name="Backup" component={BackupScreen} />

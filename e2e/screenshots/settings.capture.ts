@@ -18,4 +18,8 @@ test("settings", async ({ app, page }) => {
 	await captureScreen(page, "settings-colours");
 	await app.tapButtons("Back", "About Penlight");
 	await captureScreen(page, "settings-about");
+	await app.tapButtons("Licences");
+	await captureScreen(page, "settings-licences");
+	await app.tapButtons("Lexend");
+	await captureScreen(page, "settings-licence-text");
 });

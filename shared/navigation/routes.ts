@@ -22,6 +22,7 @@ export type RootRoutes = {
 	ColourSettings: undefined;
 	MyWords: undefined;
 	About: undefined;
+	Licences: undefined;
 	AdultPin: undefined;
 	Learners: undefined;
 	Backup: undefined;

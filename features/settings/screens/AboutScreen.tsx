@@ -8,6 +8,7 @@ import { AppText } from "@/ui/atoms/AppText";
 import { IconButton } from "@/ui/atoms/IconButton";
 import { EmptyState } from "@/ui/molecules/EmptyState";
 import { FieldHeading } from "@/ui/molecules/FieldHeading";
+import { ListRow } from "@/ui/molecules/ListRow";
 import { RowGroup } from "@/ui/molecules/RowGroup";
 import { Screen } from "@/ui/molecules/Screen";
 import { ScreenHeader } from "@/ui/molecules/ScreenHeader";
@@ -60,6 +61,7 @@ export function AboutScreen({ navigation }: ScreenProps<"About">): ReactElement 
 							</AppText>
 						</View>
 					))}
+					<ListRow label={t("about.licences")} onPress={() => navigation.navigate("Licences")} />
 				</RowGroup>
 			</ScreenScroll>
 		</Screen>
