@@ -4,6 +4,7 @@ import { useWindowDimensions, View } from "react-native";
 import { AppText } from "@/ui/atoms/AppText";
 import { Icon } from "@/ui/atoms/Icon";
 import { IconTile } from "@/ui/atoms/IconTile";
+import { LiveText } from "@/ui/atoms/LiveText";
 import { Touchable } from "@/ui/atoms/Touchable";
 import { TILE_COLOURS } from "@/ui/tokens/colours";
 import { useStyles } from "./PinEntry.styles";
@@ -53,13 +54,9 @@ export function PinEntry({
 				<AppText role="heading" variant="subtitle" isCentred>
 					{title}
 				</AppText>
-				<AppText
-					aria-live={isDisabled ? "off" : "polite"}
-					tone={visibleError ? "danger" : "textSecondary"}
-					isCentred
-				>
+				<LiveText isAnnounced={!isDisabled} tone={visibleError ? "danger" : "textSecondary"} isCentred>
 					{visibleError ?? hint}
-				</AppText>
+				</LiveText>
 				<View
 					accessible
 					role="img"

@@ -5,7 +5,7 @@ import { TEXT_VARIANTS, type TextVariant } from "../tokens/typography";
 
 export type TextTone = "text" | "textSecondary" | "accentText" | "danger";
 
-interface AppTextProps extends TextProps {
+export interface AppTextProps extends TextProps {
 	variant?: TextVariant;
 	tone?: TextTone;
 	/** Overrides `tone`, for text on a tile or on the writer's page. */
@@ -31,15 +31,12 @@ export function AppText({
 	colour,
 	isCentred,
 	style,
-	"aria-live": liveRegion,
 	...textProps
 }: AppTextProps): ReactElement {
 	const colours = useColours();
 	return (
 		<Text
 			maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
-			// Unlike View, the native Text ignores aria-live.
-			accessibilityLiveRegion={liveRegion === "off" ? "none" : liveRegion}
 			{...textProps}
 			style={[
 				TEXT_VARIANTS[variant],

@@ -3,6 +3,7 @@ import { type StyleProp, TextInput, type TextInputProps, View, type ViewStyle } 
 import { useColours } from "../theme/theme";
 import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
+import { LiveText } from "./LiveText";
 import { useStyles } from "./TextField.styles";
 
 interface TextFieldProps extends TextInputProps {
@@ -64,9 +65,9 @@ export function TextField({
 				{accessory}
 			</View>
 			{error !== undefined && (
-				<AppText role="alert" aria-live="polite" variant="caption" tone="danger">
+				<LiveText role="alert" variant="caption" tone="danger">
 					{error}
-				</AppText>
+				</LiveText>
 			)}
 			{error === undefined && hint !== undefined && (
 				<AppText variant="caption" tone="textSecondary">

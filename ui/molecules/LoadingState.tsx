@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { ActivityIndicator, View } from "react-native";
-import { AppText } from "../atoms/AppText";
+import { LiveText } from "../atoms/LiveText";
 import { useColours } from "../theme/theme";
 import { styles } from "./LoadingState.styles";
 
@@ -9,9 +9,9 @@ export function LoadingState({ label }: { label: string }): ReactElement {
 	return (
 		<View style={styles.container}>
 			<ActivityIndicator aria-label={label} size="large" color={colours.accentText} />
-			<AppText aria-live="polite" tone="textSecondary" isCentred>
+			<LiveText tone="textSecondary" isCentred>
 				{label}
-			</AppText>
+			</LiveText>
 		</View>
 	);
 }

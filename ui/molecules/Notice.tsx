@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
-import { AppText } from "../atoms/AppText";
 import { Icon, type IconName } from "../atoms/Icon";
+import { LiveText } from "../atoms/LiveText";
 import { useStyles } from "./Notice.styles";
 
 interface NoticeProps {
@@ -17,15 +17,16 @@ export function Notice({ message, isError, icon, children }: NoticeProps): React
 	const styles = useStyles();
 	const defaultIcon = isError ? "alert-circle-outline" : "information-outline";
 	return (
-		<View
-			role={isError ? "alert" : undefined}
-			aria-live={isError ? "polite" : undefined}
-			style={[styles.notice, isError && styles.error]}
-		>
+		<View role={isError ? "alert" : undefined} style={[styles.notice, isError && styles.error]}>
 			<Icon name={icon ?? defaultIcon} size={20} tone={isError ? "danger" : "textSecondary"} />
-			<AppText variant="caption" tone={isError ? "text" : "textSecondary"} style={styles.message}>
+			<LiveText
+				isAnnounced={isError}
+				variant="caption"
+				tone={isError ? "text" : "textSecondary"}
+				style={styles.message}
+			>
 				{message}
-			</AppText>
+			</LiveText>
 			{children}
 		</View>
 	);

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { TextInput, View } from "react-native";
 import { SIGN_IN_CODE_LENGTH } from "@/api/contract/auth";
 import { AppText } from "@/ui/atoms/AppText";
+import { LiveText } from "@/ui/atoms/LiveText";
 import { extractCode } from "../model/extractCode";
 import { useStyles } from "./CodeField.styles";
 
@@ -51,9 +52,9 @@ export function CodeField({ code, error, onChange }: CodeFieldProps): ReactEleme
 				/>
 			</View>
 			{error !== undefined && (
-				<AppText role="alert" aria-live="polite" variant="label" tone="danger" isCentred>
+				<LiveText role="alert" variant="label" tone="danger" isCentred>
 					{error}
-				</AppText>
+				</LiveText>
 			)}
 		</View>
 	);

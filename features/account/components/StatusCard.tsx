@@ -6,6 +6,7 @@ import { AppText } from "@/ui/atoms/AppText";
 import { Card } from "@/ui/atoms/Card";
 import type { IconName } from "@/ui/atoms/Icon";
 import { IconTile } from "@/ui/atoms/IconTile";
+import { LiveText } from "@/ui/atoms/LiveText";
 import { ProgressBar } from "@/ui/atoms/ProgressBar";
 import { TILE_COLOURS } from "@/ui/tokens/colours";
 import type { BackupStatus, EngineState } from "../model/backupStatus";
@@ -46,9 +47,9 @@ export function StatusCard({ status, transfer, lastBackupAt, children }: StatusC
 			<View style={styles.row}>
 				<IconTile {...STATUS_TILES[status]} size={56} />
 				<View style={styles.text}>
-					<AppText role="heading" aria-live="polite" variant="heading">
+					<LiveText role="heading" variant="heading">
 						{title}
-					</AppText>
+					</LiveText>
 					<AppText variant="caption" tone="textSecondary">
 						{message}
 					</AppText>

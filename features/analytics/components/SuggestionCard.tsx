@@ -6,6 +6,7 @@ import { useSettings, useSettingsStore } from "@/shared/settings/useSettings";
 import { AppText } from "@/ui/atoms/AppText";
 import { Card } from "@/ui/atoms/Card";
 import { Icon } from "@/ui/atoms/Icon";
+import { LiveText } from "@/ui/atoms/LiveText";
 import { Touchable } from "@/ui/atoms/Touchable";
 import { DARK_COLOURS, ON_TILE_COLOUR, TILE_COLOURS } from "@/ui/tokens/colours";
 import { MIN_WORD_COUNT, type SupportSuggestion } from "../model/supportSuggestion";
@@ -41,11 +42,11 @@ export function SuggestionCard({ verdict, reason, change }: SupportSuggestion): 
 				</Touchable>
 			)}
 			{change && isApplied && (
-				<View aria-live="polite" style={styles.action}>
+				<View style={styles.action}>
 					<Icon name="check-circle" colour={ON_TILE_COLOUR} />
-					<AppText variant="label" colour={ON_TILE_COLOUR} style={styles.actionText}>
+					<LiveText variant="label" colour={ON_TILE_COLOUR} style={styles.actionText}>
 						{t("suggestion.applied")}
-					</AppText>
+					</LiveText>
 				</View>
 			)}
 		</Card>

@@ -3,9 +3,9 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
 import { useBackButton } from "@/platform/useBackButton";
-import { AppText } from "@/ui/atoms/AppText";
 import { Button } from "@/ui/atoms/Button";
 import { IconButton } from "@/ui/atoms/IconButton";
+import { LiveText } from "@/ui/atoms/LiveText";
 import { TextField } from "@/ui/atoms/TextField";
 import { useSearch } from "../hooks/useSearch";
 import type { EditorController } from "../services/EditorController";
@@ -48,9 +48,9 @@ export function FindBar({ editor: { bridge }, canReplace, onClose }: FindBarProp
 					returnKeyType="search"
 					autoFocus
 					accessory={
-						<AppText aria-live="polite" variant="toolbar" tone="textSecondary" style={styles.result}>
+						<LiveText variant="toolbar" tone="textSecondary" style={styles.result}>
 							{query === "" ? "" : resultText}
-						</AppText>
+						</LiveText>
 					}
 					containerStyle={styles.field}
 					style={styles.input}

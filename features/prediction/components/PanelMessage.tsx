@@ -1,14 +1,14 @@
 import type { PropsWithChildren, ReactElement } from "react";
 import { ScrollView } from "react-native";
-import { AppText } from "@/ui/atoms/AppText";
+import { LiveText } from "@/ui/atoms/LiveText";
 import { styles } from "./PanelMessage.styles";
 
 export function PanelMessage({ message, children }: PropsWithChildren<{ message: string }>): ReactElement {
 	return (
 		<ScrollView keyboardShouldPersistTaps="always" contentContainerStyle={styles.content}>
-			<AppText variant="caption" tone="textSecondary" aria-live="polite" style={styles.message}>
+			<LiveText variant="caption" tone="textSecondary" style={styles.message}>
 				{message}
-			</AppText>
+			</LiveText>
 			{children}
 		</ScrollView>
 	);

@@ -5,10 +5,10 @@ import { View } from "react-native";
 import { useStore } from "zustand";
 import type { AnswerBox } from "@/db/schema/worksheets";
 import { useBackButton } from "@/platform/useBackButton";
-import { AppText } from "@/ui/atoms/AppText";
 import { Button } from "@/ui/atoms/Button";
 import { Icon } from "@/ui/atoms/Icon";
 import { IconButton } from "@/ui/atoms/IconButton";
+import { LiveText } from "@/ui/atoms/LiveText";
 import { requestConfirmation } from "@/ui/molecules/ConfirmationHost";
 import type { ReaderSession } from "../hooks/useReaderSession";
 import { BoxAdjuster, type BoxAdjustment } from "./BoxAdjuster";
@@ -84,9 +84,9 @@ export function BoxControls({ reader, children }: { reader: ReaderSession; child
 			) : (
 				<>
 					<Icon name="gesture-tap" tone="accentText" />
-					<AppText role="alert" aria-live="polite" variant="label" style={styles.hint}>
+					<LiveText role="alert" variant="label" style={styles.hint}>
 						{t(`box.hint.${viewMode}`)}
-					</AppText>
+					</LiveText>
 					<Button variant="link" label={t("common:cancel")} onPress={answers.deselectBox} />
 				</>
 			)}

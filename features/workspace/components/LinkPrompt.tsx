@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { AppText } from "@/ui/atoms/AppText";
 import { Button } from "@/ui/atoms/Button";
 import { Icon } from "@/ui/atoms/Icon";
+import { LiveText } from "@/ui/atoms/LiveText";
 import { styles } from "./DockedPanel.styles";
 
 export function LinkPrompt({ onCancel }: { onCancel(): void }): ReactElement {
@@ -11,9 +11,9 @@ export function LinkPrompt({ onCancel }: { onCancel(): void }): ReactElement {
 	return (
 		<View style={[styles.panel, styles.row]}>
 			<Icon name="vector-line" tone="accentText" />
-			<AppText role="alert" aria-live="polite" variant="label" style={styles.flexible}>
+			<LiveText role="alert" variant="label" style={styles.flexible}>
 				{t("linkPrompt")}
-			</AppText>
+			</LiveText>
 			<Button variant="secondary" label={t("common:cancel")} onPress={onCancel} />
 		</View>
 	);
