@@ -8,6 +8,7 @@ import {
 	insertDocument,
 	updateDocument,
 } from "@/db/repositories/documents";
+import { listPictures, listVoiceNotes } from "@/db/repositories/media";
 import { findVocabBar } from "@/db/repositories/vocabBars";
 import { findWorksheet } from "@/db/repositories/worksheets";
 import type { Document } from "@/db/schema/documents";
@@ -99,7 +100,14 @@ export class DocumentDraft {
 	isAbandoned(): boolean {
 		const { hasCustomTitle, worksheetId, examSessionId } = this.detailsStore.getState();
 		const isInUse = hasContent(this.body) || hasCustomTitle || worksheetId !== null || examSessionId !== null;
-		return this.isNew && this.isStoredStore.getState() && !isInUse;
+		return this.isNew && this.isStoredStore.getState() && !isInUse && !this.ownsMedia();
+	}
+
+	/** Media that was cut from the body can still be pasted into another document. */
+	private ownsMedia(): boolean {
+		const { database } = this.dependencies;
+		const { id } = this.detailsStore.getState();
+		return listVoiceNotes(database, id).length > 0 || listPictures(database, id).length > 0;
 	}
 
 	private updateRow(changes: Partial<Document>): void {
