@@ -25,6 +25,9 @@ test("corrections", async ({ app, page }) => {
 
 	await editor.misspellings.first().tap();
 	await captureSheet("preshur", "spelling-corrections");
+	await editor.tapSheetButton("More words");
+	await captureScreen(page, "spelling-more-words");
+	await editor.tapSheetButton("Back to the first words");
 	await editor.tapSheetButton("pressure");
 	await app.tapButtons("Menu", "Check spelling, 3 words", "Next word");
 	await captureSheet("Their", "spelling-confusables");

@@ -2,6 +2,7 @@ import path from "node:path";
 import { LEXICON_LAYOUT, WORD_FLAGS } from "@/shared/lexicon/Lexicon";
 import { encodeProbability } from "@/shared/lexicon/quantisation";
 import { writeSections } from "@/shared/lexicon/sectionFile";
+import { encodeTexts } from "@/shared/lexicon/textTable";
 import type { Corpus } from "./corpus";
 import { type DictionaryEntry, readDictionaryEntries } from "./dictionaries";
 import { assignReadingLevels } from "./readingLevels";
@@ -91,12 +92,9 @@ export async function buildLexicon(corpus: Corpus, corpusDirectory: string): Pro
 	});
 	const levelsByWord = assignReadingLevels(words, corpusDirectory);
 	const spellings = entries.flatMap(({ word }) => spellingsByBritishWord.get(word) ?? []);
-	const offsets = [0];
-	for (const { word } of words) offsets.push((offsets.at(-1) ?? 0) + word.length);
 
 	return writeSections(LEXICON_LAYOUT, {
-		characters: Buffer.from(words.map(({ word }) => word).join(""), "latin1"),
-		offsets: Uint32Array.from(offsets),
+		...encodeTexts(words.map(({ word }) => word)),
 		flags: Uint8Array.from(words, ({ flags }) => flags),
 		readingLevels: Uint8Array.from(words, ({ americanWord }) => levelsByWord.get(americanWord) ?? 0),
 		frequencyCosts: Uint8Array.from(words, ({ frequency }) => encodeProbability(frequency)),

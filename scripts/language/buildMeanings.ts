@@ -1,9 +1,9 @@
 import path from "node:path";
 import { type Lexicon, NO_WORD } from "@/shared/lexicon/Lexicon";
 import { writeSections } from "@/shared/lexicon/sectionFile";
+import { encodeTexts } from "@/shared/lexicon/textTable";
 import { removePossessive } from "@/shared/lexicon/wordForms";
 import { MEANING_KINDS, MEANING_TABLE_LAYOUT, type Meaning } from "@/shared/spelling/MeaningTable";
-import { encodeTextTable } from "@/shared/spelling/textTable";
 import { findWords, normaliseWord } from "@/shared/text/words";
 import { listRegularInflections } from "./inflections";
 import { readTableRows, readWordList } from "./wordLists";
@@ -104,6 +104,6 @@ export function buildMeanings(lexicon: Lexicon): Uint8Array<ArrayBuffer> {
 	});
 	return writeSections(MEANING_TABLE_LAYOUT, {
 		kinds: Uint8Array.from(meanings, (meaning) => MEANING_KINDS.indexOf(meaning?.kind ?? "definition")),
-		...encodeTextTable(meanings.map((meaning) => meaning?.text ?? "")),
+		...encodeTexts(meanings.map((meaning) => meaning?.text ?? "")),
 	});
 }

@@ -1,27 +1,32 @@
 import type { Lexicon } from "@/shared/lexicon/Lexicon";
 import { writeSections } from "@/shared/lexicon/sectionFile";
-import { SOUND_INDEX_LAYOUT, toSearchKey } from "@/shared/spelling/SoundIndex";
-import { encodeTextTable } from "@/shared/spelling/textTable";
+import { encodeTexts } from "@/shared/lexicon/textTable";
+import { scorePrior } from "@/shared/spelling/priorScore";
+import { SOUND_INDEX_LAYOUT } from "@/shared/spelling/SoundIndex";
+import { toSearchKey } from "@/shared/spelling/WordMatcher";
+import { buildSkeletonIndex } from "./buildSkeletonIndex";
 import { buildTrie } from "./buildTrie";
 import { respellWord } from "./respelling";
 
-/** Builds a trie of `keysByWordId`, without empty keys or blocked words. */
-function indexKeys(lexicon: Lexicon, keysByWordId: string[]): Uint8Array {
-	return buildTrie(
-		keysByWordId
-			.map((key, wordId) => ({ key, wordId, frequency: lexicon.getFrequency(wordId) }))
-			.filter(({ key, wordId }) => key !== "" && !lexicon.isBlocked(wordId)),
-	);
-}
-
+/** Builds sounds.bin. Its indexes leave out blocked words. */
 export function buildSoundIndex(lexicon: Lexicon): Uint8Array<ArrayBuffer> {
-	const words = Array.from({ length: lexicon.wordCount }, (_, wordId) =>
-		toSearchKey(lexicon.getWord(wordId)),
-	);
-	const respellings = words.map(respellWord);
+	const words = Array.from({ length: lexicon.wordCount }, (_, wordId) => {
+		const spelling = toSearchKey(lexicon.getWord(wordId));
+		return { wordId, spelling, respelling: respellWord(spelling), frequency: lexicon.getFrequency(wordId) };
+	});
+	const indexedWords = words.filter(({ wordId, spelling }) => spelling !== "" && !lexicon.isBlocked(wordId));
 	return writeSections(SOUND_INDEX_LAYOUT, {
-		letterTrie: indexKeys(lexicon, words),
-		soundTrie: indexKeys(lexicon, respellings),
-		...encodeTextTable(respellings),
+		skeletonIndex: buildSkeletonIndex(
+			indexedWords.map(({ wordId, spelling, respelling }) => ({
+				wordId,
+				keys: [spelling, respelling].filter(Boolean),
+				priorScore: scorePrior(lexicon, [wordId]),
+			})),
+		),
+		letterTrie: buildTrie(indexedWords.map((word) => ({ ...word, key: word.spelling }))),
+		soundTrie: buildTrie(
+			indexedWords.filter((word) => word.respelling).map((word) => ({ ...word, key: word.respelling })),
+		),
+		...encodeTexts(words.map((word) => word.respelling)),
 	});
 }

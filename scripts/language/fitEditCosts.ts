@@ -2,10 +2,10 @@ import { writeFileSync } from "node:fs";
 import path from "node:path";
 import type { LanguageData } from "@/shared/lexicon/languageData";
 import { Aligner } from "@/shared/spelling/Aligner";
-import { createEditModel, type EditCostTable, END_MARK } from "@/shared/spelling/editCosts";
+import { COST_PER_NAT, createEditModel, type EditCostTable, END_MARK } from "@/shared/spelling/editCosts";
 import committedTables from "@/shared/spelling/editCosts.json";
 import { createLanguageScorer } from "@/shared/spelling/rankCorrections";
-import { combineCosts, toSearchKey } from "@/shared/spelling/SoundIndex";
+import { combineCosts, toSearchKey } from "@/shared/spelling/WordMatcher";
 import { normaliseWord } from "@/shared/text/words";
 import { type MisspellingRow, readMisspellings } from "./misspellings";
 import { readLanguageData } from "./readLanguageData";
@@ -41,7 +41,7 @@ function createExample(
 	const typed = normaliseWord(misspelling);
 	const scoreLanguage = createLanguageScorer(languageData, { text: misspelling, textBefore, textAfter: "" });
 	const negativeIds = soundIndex
-		.findSimilarWords(typed)
+		.findSimilarWords(typed, "quick")
 		.filter(
 			({ wordId }) =>
 				lexicon.isSuggestible(wordId, "UK") && ![typed, expected].includes(lexicon.getWord(wordId)),
@@ -67,7 +67,9 @@ function computeLoss(tables: CostTables, examples: Example[]): number {
 		const soundAligner = new Aligner(soundModel, typed);
 		const weights = candidates.map(({ spelling, respelling, languageScore }) => {
 			const soundCost = respelling ? soundAligner.alignText(respelling) : undefined;
-			return Math.exp(languageScore - combineCosts(letterAligner.alignText(spelling), soundCost));
+			return Math.exp(
+				languageScore - combineCosts(letterAligner.alignText(spelling), soundCost) / COST_PER_NAT,
+			);
 		});
 		loss -= Math.log(MIN_PROBABILITY + (weights[0] ?? 0) / weights.reduce((sum, weight) => sum + weight));
 	}

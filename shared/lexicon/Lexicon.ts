@@ -1,16 +1,16 @@
 import type { ReadingLevel, SpellingVariant } from "@/shared/settings/settings";
 import { findLowerBound, type IndexRange } from "./binarySearch";
-import { decodeProbability } from "./quantisation";
+import { decodeLogProbability, decodeProbability } from "./quantisation";
 import { readSections, type Sections } from "./sectionFile";
+import { createTextTable, readText, TEXT_TABLE_LAYOUT } from "./textTable";
 
 export const NO_WORD = -1;
 
 export const WORD_FLAGS = { US: 1, UK: 2, AU: 4, blocked: 8, name: 16 } as const;
 
-/** The sections from `offsets` to `capitalMasks` are indexed by word ID. */
+/** The sections from `lengths` to `capitalMasks` are indexed by word ID. */
 export const LEXICON_LAYOUT = {
-	characters: Uint8Array,
-	offsets: Uint32Array,
+	...TEXT_TABLE_LAYOUT,
 	flags: Uint8Array,
 	readingLevels: Uint8Array,
 	frequencyCosts: Uint8Array,
@@ -38,7 +38,7 @@ export class Lexicon {
 	constructor(bytes: Uint8Array) {
 		this.sections = readSections(bytes, LEXICON_LAYOUT);
 		this.characters = this.sections.characters;
-		this.offsets = this.sections.offsets;
+		this.offsets = createTextTable(this.sections).offsets;
 		this.wordCount = this.sections.flags.length;
 	}
 
@@ -57,12 +57,7 @@ export class Lexicon {
 
 	/** Returns the normalised, lowercase form. */
 	getWord(wordId: number): string {
-		const end = this.offsets[wordId + 1] ?? 0;
-		let word = "";
-		for (let offset = this.offsets[wordId] ?? end; offset < end; offset++) {
-			word += String.fromCharCode(this.characters[offset] ?? 0);
-		}
-		return word;
+		return readText(this, wordId);
 	}
 
 	/** Returns the word as it is usually written inside a sentence: "lava", "London", "I", "DNA". */
@@ -112,6 +107,10 @@ export class Lexicon {
 		return decodeProbability(this.sections.frequencyCosts[wordId]);
 	}
 
+	getLogFrequency(wordId: number): number {
+		return decodeLogProbability(this.sections.frequencyCosts[wordId]);
+	}
+
 	/** Returns the share of the word's uses inside a sentence that start with a capital. */
 	getCapitalRate(wordId: number): number {
 		return decodeProbability(this.sections.capitalRateCosts[wordId]);
@@ -122,10 +121,11 @@ export class Lexicon {
 	}
 
 	private compareWord(wordId: number, text: string): number {
-		const start = this.offsets[wordId] ?? 0;
-		const length = (this.offsets[wordId + 1] ?? 0) - start;
+		const { characters, offsets } = this;
+		const start = offsets[wordId] as number;
+		const length = (offsets[wordId + 1] as number) - start;
 		for (let index = 0; index < length && index < text.length; index++) {
-			const difference = (this.characters[start + index] ?? 0) - text.charCodeAt(index);
+			const difference = (characters[start + index] as number) - text.charCodeAt(index);
 			if (difference !== 0) return difference;
 		}
 		return length - text.length;

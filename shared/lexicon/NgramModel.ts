@@ -20,6 +20,9 @@ export const NGRAM_MODEL_LAYOUT = {
 /** Enough characters to hold the two tokens of a context. */
 const CONTEXT_LENGTH = 64;
 
+/** Two words are the context. The one before shows that a number with a full stop is not a list marker. */
+const CONTEXT_WORD_COUNT = 3;
+
 /** The two tokens before a word, resolved to their table rows. */
 export interface NgramContext {
 	lastTokenId: number;
@@ -27,9 +30,17 @@ export interface NgramContext {
 	trigramRow: NgramRow;
 }
 
+function sliceLastWords(text: string): string {
+	let start = text.length;
+	for (let count = 0; count < CONTEXT_WORD_COUNT; count++)
+		start = text.slice(0, start).trimEnd().lastIndexOf(" ") + 1;
+	return text.slice(start);
+}
+
 /** An interpolated Kneser–Ney trigram model, read in place from its binary file. */
 export class NgramModel {
 	readonly tokenIndex: TokenIndex;
+	readonly sentenceStartContext: NgramContext;
 	private readonly unigramCosts: Uint8Array;
 	private readonly unigramIndex: CostIndex;
 	private readonly markerCosts: Uint8Array;
@@ -44,10 +55,11 @@ export class NgramModel {
 		this.markerCosts = sections.markerCosts;
 		this.bigrams = new NgramTable(sections.bigramTable);
 		this.trigrams = new NgramTable(sections.trigramTable);
+		this.sentenceStartContext = this.getContext("");
 	}
 
 	getContext(textBeforeWord: string): NgramContext {
-		const tokenIds = tokeniseTextBeforeWord(textBeforeWord.slice(-CONTEXT_LENGTH))
+		const tokenIds = tokeniseTextBeforeWord(sliceLastWords(textBeforeWord.slice(-CONTEXT_LENGTH)))
 			.slice(-2)
 			.flatMap((token) => this.tokenIndex.encodeToken(token));
 		const unknownId = this.tokenIndex.getMarkerId(MARKERS.unknownWord);

@@ -15,7 +15,7 @@ export function findLowerBound(
 	let high = end;
 	while (low < high) {
 		const middle = (low + high) >>> 1;
-		if ((sortedValues[middle] ?? 0) < target) low = middle + 1;
+		if ((sortedValues[middle] as number) < target) low = middle + 1;
 		else high = middle;
 	}
 	return low;

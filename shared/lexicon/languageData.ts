@@ -15,7 +15,7 @@ export interface LanguageData {
 	meanings: MeaningTable;
 }
 
-/** Wraps the files' bytes without parsing them. Throws if a file is truncated. */
+/** Wraps the files' bytes without copying them. Throws if a file is truncated. */
 export function createLanguageData(getFileBytes: (name: LanguageFileName) => Uint8Array): LanguageData {
 	const lexicon = new Lexicon(getFileBytes("lexicon"));
 	return {

@@ -15,3 +15,7 @@ export function encodeProbability(probability: number): number {
 export function decodeProbability(cost = MAX_COST): number {
 	return PROBABILITIES_BY_COST[cost] ?? 0;
 }
+
+export function decodeLogProbability(cost = MAX_COST): number {
+	return -cost / STEPS_PER_NAT;
+}

@@ -1,5 +1,5 @@
 import { splitSentences } from "@/shared/text/sentences";
-import { findWords } from "@/shared/text/words";
+import { findSpans, findWords } from "@/shared/text/words";
 
 /** Tokens that are context for the language model but are never suggested. */
 export const MARKERS = {
@@ -32,8 +32,8 @@ function classifySymbol(symbol: string, previousCharacter: string): string {
 function findMarkers(sentence: string, start: number, end: number): string[] {
 	const gap = sentence.slice(start, end);
 	if (gap === " ") return [];
-	return Array.from(gap.matchAll(SYMBOL_PATTERN), (match) =>
-		classifySymbol(match[0], sentence.charAt(start + match.index - 1)),
+	return findSpans(gap, SYMBOL_PATTERN).map((symbol) =>
+		classifySymbol(symbol.text, sentence.charAt(start + symbol.start - 1)),
 	);
 }
 

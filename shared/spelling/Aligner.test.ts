@@ -20,10 +20,19 @@ describe("Aligner", () => {
 		["a missed double", "leter", "letter", 4],
 		["an added double", "untill", "until", 6],
 		["a rule of several letters", "graf", "graph", 2],
+		["an insertion after a rule", "grafxs", "graphs", 32],
 		["a rule for a word's end", "jumpt", "jumped", 12],
 		["an edit of the first letter, at one and a half times", "fone", "phone", 3],
 	])("costs %s", (_title, typed, intended, expectedCost) => {
 		expect(new Aligner(COSTS, typed + END_MARK).alignText(intended)).toBe(expectedCost);
+	});
+
+	it.each(["jumpt$", "jum"])("gives the same costs for %s whatever it aligned before", (typed) => {
+		const words = ["jumped", "jump", "jumper", "jumped", "", "lump"];
+		const aligner = new Aligner(COSTS, typed);
+		expect(words.map((word) => aligner.alignText(word))).toEqual(
+			words.map((word) => new Aligner(COSTS, typed).alignText(word)),
+		);
 	});
 
 	it("charges nothing for the untyped ending of a prefix", () => {

@@ -1,103 +1,124 @@
-import { getConsonantMask } from "./consonantGroups";
-import { type EditCosts, type EditModel, END_MARK, FORBIDDEN_COST } from "./editCosts";
-
-/** An edit of several characters that produces the typed letters up to index `end`, which is exclusive. */
-export interface SpanEdit {
-	intended: string;
-	end: number;
-	cost: number;
-}
-
-/** The edits that can start at one index of the typed text. The arrays of costs are by intended symbol. */
-export interface EditStep {
-	insertion: number;
-	substitutions: number[];
-	omissions: number[];
-	omittedDouble: number;
-	spans: SpanEdit[];
-	/** The mask of the consonant groups that are typed from this index onwards. */
-	remainingConsonants: number;
-}
+import { createTextTable, encodeTexts, type TextTable } from "../lexicon/textTable";
+import { type EditModel, END_MARK } from "./editCosts";
+import { type EditStep, listEditSteps, type SpanEdit } from "./editSteps";
 
 /** A typed prefix is compared with at most this many more intended symbols. */
 const MAX_PREFIX_OMISSIONS = 3;
-
-function createEditStep(editCosts: EditCosts, typed: string, index: number): EditStep {
-	const { addedDouble, omittedDouble, transposition } = editCosts;
-	const letter = typed.charAt(index);
-	const nextLetter = typed.charAt(index + 1);
-	const edits = editCosts.getLetterEdits(letter);
-	const spans = edits.spans
-		.filter((rule) => typed.startsWith(rule.typed, index))
-		.map((rule) => ({ intended: rule.intended, end: index + rule.typed.length, cost: rule.cost }));
-	if (nextLetter && nextLetter !== END_MARK && nextLetter !== letter) {
-		spans.push({ intended: nextLetter + letter, end: index + 2, cost: transposition });
-	}
-	return {
-		insertion: letter === typed.charAt(index - 1) ? addedDouble : edits.insertion,
-		substitutions: edits.substitutions,
-		omissions: editCosts.omissions,
-		omittedDouble,
-		spans,
-		remainingConsonants: getConsonantMask(typed.slice(index)),
-	};
-}
-
-/** Applies omissions along `row`, and insertions and substitutions from it to `nextRow`. */
-function applySingleEdits(step: EditStep, intended: string, row: number[], nextRow: number[]): void {
-	const { insertion, substitutions, omissions, omittedDouble } = step;
-	let cost = row[0] as number;
-	nextRow[0] = cost + insertion;
-	for (let column = 1, previousSymbol = 0; column < row.length; column++) {
-		const symbol = intended.charCodeAt(column - 1);
-		const substituted = cost + (substitutions[symbol] as number);
-		const omitted = cost + (symbol === previousSymbol ? omittedDouble : (omissions[symbol] as number));
-		if (omitted < (row[column] as number)) row[column] = omitted;
-		cost = row[column] as number;
-		nextRow[column] = Math.min(nextRow[column] as number, cost + insertion, substituted);
-		previousSymbol = symbol;
-	}
-}
-
-/** Applies `span` from `row` to `endRow`, wherever `intended` contains its symbols. */
-function applySpanEdit(span: SpanEdit, intended: string, row: number[], endRow: number[]): void {
-	let column = intended.indexOf(span.intended);
-	while (column >= 0) {
-		const endColumn = column + span.intended.length;
-		endRow[endColumn] = Math.min(endRow[endColumn] as number, (row[column] as number) + span.cost);
-		column = intended.indexOf(span.intended, column + 1);
-	}
-}
+const END_SYMBOL = END_MARK.charCodeAt(0);
+/** By Latin-1 code, the symbol without its accent. A character outside ASCII becomes one that no rule lists. */
+const UNACCENTED_SYMBOLS = Array.from({ length: 256 }, (_, code) =>
+	Math.min(String.fromCharCode(code).normalize("NFD").charCodeAt(0), 127),
+);
 
 /** Weighted edit distance to `typed`. Without a final `END_MARK`, `typed` is a prefix and any ending is free. */
 export class Aligner {
-	/** One for each character of `typed`. */
 	readonly steps: EditStep[];
-	private readonly isPrefix: boolean;
+	/** Excludes `END_MARK`. */
+	readonly letterCount: number;
+	private readonly spansByLastSymbol = new Map<number, SpanEdit[]>();
+	/** One column for each count of intended symbols, holding one cost for each count of typed letters. */
+	private readonly columns: number[][];
+	/** `columns` describe the first `symbolCount` of these. The next text reuses the columns of a common prefix. */
+	private readonly symbols: number[] = [];
+	private symbolCount = 0;
 
-	constructor({ initial, later }: EditModel, typed: string) {
-		this.isPrefix = !typed.endsWith(END_MARK);
-		this.steps = typed
-			.split("")
-			.map((_, index) => createEditStep(index === 0 ? initial : later, typed, index));
+	constructor(
+		private readonly model: EditModel,
+		readonly typed: string,
+	) {
+		this.letterCount = typed.endsWith(END_MARK) ? typed.length - 1 : typed.length;
+		this.steps = listEditSteps(model, typed);
+		const insertedCosts = [0];
+		this.steps.forEach(({ insertion, spans }, index) => {
+			insertedCosts.push((insertedCosts[index] as number) + insertion);
+			spans.forEach(this.indexSpan, this);
+		});
+		this.columns = [insertedCosts];
 	}
 
-	/** Returns the cost of typing the whole text for `intended`, which has no `END_MARK`. */
+	/** Returns the cost of typing the whole text for `intended`, which is ASCII and has no `END_MARK`. */
 	alignText(intended: string): number {
-		const { steps } = this;
-		const text = this.isPrefix ? intended.slice(0, steps.length + MAX_PREFIX_OMISSIONS) : intended + END_MARK;
-		// One row for each count of typed letters, and one column for each count of intended symbols.
-		const rows: number[][] = [];
-		while (rows.length <= steps.length) rows.push(new Array<number>(text.length + 1).fill(FORBIDDEN_COST));
-		let row = rows[0] as number[];
-		row[0] = 0;
-		for (let index = 0; index < steps.length; index++) {
-			const step = steps[index] as EditStep;
-			const nextRow = rows[index + 1] as number[];
-			applySingleEdits(step, text, row, nextRow);
-			for (const span of step.spans) applySpanEdit(span, text, row, rows[span.end] as number[]);
-			row = nextRow;
+		return this.alignEntry(createTextTable(encodeTexts([intended])), 0);
+	}
+
+	/** Does the same for one string of a table, without decoding it. */
+	alignEntry({ characters, offsets }: TextTable, index: number): number {
+		const { columns, letterCount, symbols } = this;
+		const isPrefix = letterCount === this.typed.length;
+		const start = offsets[index] as number;
+		const fullLength = (offsets[index + 1] as number) - start;
+		const length = isPrefix ? Math.min(fullLength, letterCount + MAX_PREFIX_OMISSIONS) : fullLength;
+		for (let offset = 0; offset < length; offset++) {
+			const symbol = UNACCENTED_SYMBOLS[characters[start + offset] as number] as number;
+			if (offset >= this.symbolCount || symbol !== symbols[offset]) this.computeColumn(symbol, offset + 1);
 		}
-		return this.isPrefix ? Math.min(...row) : (row[text.length] as number);
+		if (isPrefix)
+			return Math.min(...columns.slice(0, length + 1).map((column) => column[letterCount] as number));
+
+		let cost = (columns[length] as number[])[letterCount] as number;
+		const spans = this.spansByLastSymbol.get(END_SYMBOL);
+		for (let spanIndex = 0; spans && spanIndex < spans.length; spanIndex++) {
+			const spanCost = this.getSpanCost(spans[spanIndex] as SpanEdit, length + 1);
+			if (spanCost !== null && spanCost < cost) cost = spanCost;
+		}
+		return cost;
+	}
+
+	private indexSpan(span: SpanEdit): void {
+		const lastSymbol = span.intended.charCodeAt(span.intended.length - 1);
+		const spans = this.spansByLastSymbol.get(lastSymbol);
+		if (spans) spans.push(span);
+		else this.spansByLastSymbol.set(lastSymbol, [span]);
+	}
+
+	/** Returns the cost of reaching column `length` through `span`, or null when its earlier symbols differ. */
+	private getSpanCost(span: SpanEdit, length: number): number | null {
+		const { intended } = span;
+		const startLength = length - intended.length;
+		if (startLength < 0) return null;
+		for (let offset = startLength; offset < length - 1; offset++) {
+			if (this.symbols[offset] !== intended.charCodeAt(offset - startLength)) return null;
+		}
+		return ((this.columns[startLength] as number[])[span.start] as number) + span.cost;
+	}
+
+	/** Computes column `length`, for an intended text whose symbol at `length - 1` is `symbol`. */
+	private computeColumn(symbol: number, length: number): void {
+		const { steps, columns, letterCount, symbols } = this;
+		const { initial, later } = this.model;
+		symbols[length - 1] = symbol;
+		this.symbolCount = length;
+		const previousColumn = columns[length - 1] as number[];
+		if (length === columns.length) columns.push(previousColumn.slice());
+		const column = columns[length] as number[];
+		const isDouble = length > 1 && symbol === symbols[length - 2];
+		const omission = isDouble ? later.omittedDouble : (later.omissions[symbol] as number);
+		let diagonal = previousColumn[0] as number;
+		let cost = diagonal + (isDouble ? initial.omittedDouble : (initial.omissions[symbol] as number));
+		column[0] = cost;
+		for (let row = 1; row <= letterCount; row++) {
+			const step = steps[row - 1] as EditStep;
+			cost += step.insertion;
+			const substituted = diagonal + (step.substitutions[symbol] as number);
+			if (substituted < cost) cost = substituted;
+			diagonal = previousColumn[row] as number;
+			if (diagonal + omission < cost) cost = diagonal + omission;
+			column[row] = cost;
+		}
+		const spans = this.spansByLastSymbol.get(symbol);
+		if (spans) this.applySpans(spans, column, length);
+	}
+
+	/** Lowers the cost where each span ends, and in the rows that insertions reach from there. */
+	private applySpans(spans: SpanEdit[], column: number[], length: number): void {
+		for (let index = 0; index < spans.length; index++) {
+			const span = spans[index] as SpanEdit;
+			let cost = this.getSpanCost(span, length);
+			if (cost === null) continue;
+			for (let row = span.end; row <= this.letterCount && cost < (column[row] as number); row++) {
+				column[row] = cost;
+				cost += this.steps[row]?.insertion ?? 0;
+			}
+		}
 	}
 }

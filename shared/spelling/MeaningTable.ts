@@ -1,5 +1,5 @@
-import { readSections, type Sections } from "../lexicon/sectionFile";
-import { readText, TEXT_TABLE_LAYOUT } from "./textTable";
+import { readSections } from "../lexicon/sectionFile";
+import { createTextTable, readText, TEXT_TABLE_LAYOUT, type TextTable } from "../lexicon/textTable";
 
 export const MEANING_KINDS = [
 	"definition",
@@ -20,16 +20,19 @@ export interface Meaning {
 export const MEANING_TABLE_LAYOUT = { kinds: Uint8Array, ...TEXT_TABLE_LAYOUT };
 
 export class MeaningTable {
-	private readonly sections: Sections<typeof MEANING_TABLE_LAYOUT>;
+	private readonly kinds: Uint8Array;
+	private readonly texts: TextTable;
 
 	constructor(bytes: Uint8Array) {
-		this.sections = readSections(bytes, MEANING_TABLE_LAYOUT);
+		const sections = readSections(bytes, MEANING_TABLE_LAYOUT);
+		this.kinds = sections.kinds;
+		this.texts = createTextTable(sections);
 	}
 
 	/** Returns null when the word has no short, reliable meaning. */
 	getMeaning(wordId: number): Meaning | null {
-		const kind = MEANING_KINDS[this.sections.kinds[wordId] ?? -1];
-		const text = kind && readText(this.sections, wordId);
+		const kind = MEANING_KINDS[this.kinds[wordId] ?? -1];
+		const text = kind && readText(this.texts, wordId);
 		return kind && text ? { kind, text } : null;
 	}
 }

@@ -6,10 +6,24 @@ function findSoundAlikes(prefix) {
 	return soundIndex.findSoundAlikes(prefix).map(({ wordId }) => lexicon.getWord(wordId));
 }
 
+function findSimilarWords(word, depth) {
+	return soundIndex.findSimilarWords(word, depth).map(({ wordId }) => lexicon.getWord(wordId));
+}
+
 describe("findSimilarWords", () => {
 	it("finds a word that is many edits away", () => {
-		const words = soundIndex.findSimilarWords("misalanyus").map(({ wordId }) => lexicon.getWord(wordId));
-		expect(words).toContain("miscellaneous");
+		expect(findSimilarWords("misalanyus", "quick")).toContain("miscellaneous");
+	});
+
+	it("searches the tries when no word with those consonants is likely", () => {
+		expect(findSimilarWords("hipotamu", "quick")).toContain("hippopotamus");
+	});
+
+	it("adds to the quick search's words in a thorough one", () => {
+		const quickWords = findSimilarWords("wos", "quick");
+		const thoroughWords = findSimilarWords("wos", "thorough");
+		expect(thoroughWords).toEqual(expect.arrayContaining(quickWords));
+		expect(thoroughWords.length).toBeGreaterThan(quickWords.length);
 	});
 });
 

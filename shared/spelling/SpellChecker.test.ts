@@ -44,6 +44,8 @@ describe("suggestCorrections", () => {
 		["to gether", "together"],
 		["wprd", "word"],
 		["hoiuse", "house"],
+		["hte", "the"],
+		["cafe", "café"],
 		["color", "colour"],
 		["london", "London"],
 		["freind's", "friend's"],
@@ -73,8 +75,33 @@ describe("suggestCorrections", () => {
 		expect(corrections.map(({ text }) => text)).not.toContain("shit");
 	});
 
+	it("does not match My words to a word in another alphabet", () => {
+		const word = { text: "привет", textBefore: "", textAfter: "" };
+		expect(new SpellChecker(languageData, "UK", ["Aoife"]).suggestCorrections(word)).toEqual([]);
+	});
+
+	it("does not offer one of My words in another alphabet", () => {
+		const word = { text: "ee", textBefore: "", textAfter: "" };
+		const corrections = new SpellChecker(languageData, "UK", ["да"]).suggestMoreCorrections(
+			word,
+			suggestWords("ee"),
+		);
+		expect(corrections.map(({ text }) => text)).not.toContain("да");
+	});
+
 	it("offers nothing for random letters", () => {
 		expect(suggestWords("qzxjkvw")).toEqual([]);
+	});
+});
+
+describe("suggestMoreCorrections", () => {
+	it("lists six words that were not offered", () => {
+		const offeredWords = suggestWords("wos");
+		const corrections = checker.suggestMoreCorrections(
+			{ text: "wos", textBefore: "", textAfter: "" },
+			offeredWords,
+		);
+		expect(new Set([...offeredWords, ...corrections.map(({ text }) => text)]).size).toBe(12);
 	});
 });
 

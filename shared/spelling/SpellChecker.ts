@@ -2,8 +2,10 @@ import { isKnownWord } from "../lexicon/isKnownWord";
 import type { LanguageData } from "../lexicon/languageData";
 import { removePossessive } from "../lexicon/wordForms";
 import type { SpellingVariant } from "../settings/settings";
-import { findWords, normaliseWord } from "../text/words";
+import { normaliseWord } from "../text/words";
+import { ExtraWords } from "./ExtraWords";
 import { type Correction, rankCorrections } from "./rankCorrections";
+import type { SearchDepth } from "./SoundIndex";
 import type { WordInContext } from "./spellingMessages";
 
 const MAX_CORRECTION_COUNT = 6;
@@ -22,8 +24,7 @@ export function matchWrittenStyle(correction: string, writtenWord: string): stri
 }
 
 export class SpellChecker {
-	/** As written, by normalised form. */
-	private readonly extraWords: Map<string, string>;
+	private readonly extraWords: ExtraWords;
 
 	/** Every word in `extraEntries` is accepted, and can be a correction. */
 	constructor(
@@ -31,14 +32,14 @@ export class SpellChecker {
 		readonly variant: SpellingVariant,
 		extraEntries: readonly string[] = [],
 	) {
-		this.extraWords = new Map(extraEntries.flatMap(findWords).map(({ text }) => [normaliseWord(text), text]));
+		this.extraWords = new ExtraWords(languageData.lexicon, extraEntries);
 	}
 
 	/** True for an unknown word, and for "I" or a name without its capital. */
 	isMisspelled(word: string): boolean {
 		const normalisedWord = normaliseWord(word);
 		const noun = removePossessive(normalisedWord);
-		if (this.extraWords.has(normalisedWord) || this.extraWords.has(noun)) return false;
+		if (this.extraWords.hasWord(normalisedWord) || this.extraWords.hasWord(noun)) return false;
 		if (word.length === 1 || !LATIN_LETTER_PATTERN.test(word)) return word === "i";
 		const { lexicon } = this.languageData;
 		if (!isKnownWord(lexicon, word, this.variant)) return true;
@@ -47,16 +48,12 @@ export class SpellChecker {
 
 	/** Returns the likeliest intended words, best first, in the style of `word`. */
 	suggestCorrections(word: WordInContext): Correction[] {
-		const ranked = rankCorrections(this.languageData, word, this.variant, this.extraWords);
-		const minScore = (ranked[0]?.score ?? 0) - MAX_SCORE_GAP;
-		const corrections: Correction[] = [];
-		for (const correction of ranked) {
-			if (correction.score < minScore || corrections.length === MAX_CORRECTION_COUNT) break;
-			const text = matchWrittenStyle(correction.text, word.text);
-			if (text !== word.text && !corrections.some((other) => other.text === text))
-				corrections.push({ ...correction, text });
-		}
-		return corrections;
+		return this.listCorrections(word, "quick", []);
+	}
+
+	/** Returns the next likeliest words after `offeredWords`, from a slower search. */
+	suggestMoreCorrections(word: WordInContext, offeredWords: string[]): Correction[] {
+		return this.listCorrections(word, "thorough", offeredWords);
 	}
 
 	/** Returns the best correction of a misspelled word, or null when none is close, as for a technical term. */
@@ -64,5 +61,20 @@ export class SpellChecker {
 		if (!this.isMisspelled(text)) return null;
 		const [best] = this.suggestCorrections({ text, textBefore: "", textAfter: "" });
 		return best && best.cost <= MAX_CLOSE_COST ? best.text : null;
+	}
+
+	private listCorrections(word: WordInContext, depth: SearchDepth, offeredWords: string[]): Correction[] {
+		const { languageData, variant, extraWords } = this;
+		const ranked = rankCorrections(languageData, word, { variant, extraWords, depth });
+		const minScore = (ranked[0]?.score ?? 0) - MAX_SCORE_GAP;
+		const excludedWords = new Set([word.text, ...offeredWords]);
+		const corrections: Correction[] = [];
+		for (const correction of ranked) {
+			if (correction.score < minScore || corrections.length === MAX_CORRECTION_COUNT) break;
+			const text = matchWrittenStyle(correction.text, word.text);
+			if (!excludedWords.has(text)) corrections.push({ ...correction, text });
+			excludedWords.add(text);
+		}
+		return corrections;
 	}
 }

@@ -28,13 +28,13 @@ describe("findNearestWords", () => {
 		(typed) => {
 			const aligner = new Aligner(LETTER_COSTS, typed + END_MARK);
 			const expectedCosts = new Map(KEYS.map((key, wordId) => [wordId, aligner.alignText(key)]));
-			expect(trie.findNearestWords(aligner.steps, NO_PRUNING)).toEqual(expectedCosts);
+			expect(trie.findNearestWords(aligner, NO_PRUNING)).toEqual(expectedCosts);
 		},
 	);
 
 	it("completes a prefix with its commonest words first", () => {
-		const { steps } = new Aligner(LETTER_COSTS, "pho");
-		const costs = trie.findNearestWords(steps, { ...NO_PRUNING, scoreMargin: 15 });
+		const aligner = new Aligner(LETTER_COSTS, "pho");
+		const costs = trie.findNearestWords(aligner, { ...NO_PRUNING, scoreMargin: 15 });
 		expect([...costs.keys()].map((wordId) => KEYS[wordId])).toEqual(["phone", "photograph"]);
 	});
 });

@@ -1,8 +1,8 @@
 import { type Lexicon, NO_WORD } from "../lexicon/Lexicon";
 import type { LanguageData } from "../lexicon/languageData";
 import { MARKERS } from "../lexicon/tokens";
-import { listKeySlipSources } from "./keySlips";
-import { toSearchKey } from "./SoundIndex";
+import type { SearchDepth } from "./SoundIndex";
+import { toSearchKey } from "./WordMatcher";
 
 interface Candidate {
 	wordIds: number[];
@@ -15,7 +15,6 @@ interface Candidate {
 const MISSED_PUNCTUATION_COST = -2;
 const MISSED_SPACE_COST = 3;
 const MISSED_POSSESSIVE_COST = 3;
-const KEY_SLIP_COST = 4;
 const MAX_SPLIT_READING_LEVEL = 2;
 const MIN_POSSESSIVE_PROBABILITY = 0.01;
 
@@ -26,53 +25,55 @@ function isCommonWord(lexicon: Lexicon, wordId: number): boolean {
 }
 
 /** Lists the pairs of common words that were run together: "alot". */
-function listSplitCandidates(lexicon: Lexicon, typed: string): Candidate[] {
+function listSplitCandidates({ lexicon, soundIndex }: LanguageData, typed: string): Candidate[] {
 	const candidates: Candidate[] = [];
 	for (let index = 1; index < typed.length; index++) {
-		const firstId = lexicon.findWordId(typed.slice(0, index));
+		const firstId = soundIndex.findWordId(typed.slice(0, index));
 		if (!isCommonWord(lexicon, firstId)) continue;
-		const secondId = lexicon.findWordId(typed.slice(index));
+		const secondId = soundIndex.findWordId(typed.slice(index));
 		if (isCommonWord(lexicon, secondId))
 			candidates.push({ wordIds: [firstId, secondId], cost: MISSED_SPACE_COST });
 	}
 	return candidates;
 }
 
+function canBePossessive({ ngramModel }: LanguageData, wordId: number): boolean {
+	const context = ngramModel.extendContext(ngramModel.sentenceStartContext, wordId);
+	return ngramModel.getMarkerProbability(context, MARKERS.possessive) >= MIN_POSSESSIVE_PROBABILITY;
+}
+
 /** Lists possessives with a misspelled noun ("freind's") or without their apostrophe ("childrens"). */
 function listPossessiveCandidates(
-	{ lexicon, ngramModel, soundIndex }: LanguageData,
+	languageData: LanguageData,
 	typed: string,
+	depth: SearchDepth,
 ): Candidate[] {
 	if (!typed.endsWith("s")) return [];
+	const { lexicon, soundIndex } = languageData;
 	const nouns = typed.endsWith("'s")
-		? soundIndex.findSimilarWords(typed.slice(0, -2))
+		? soundIndex.findSimilarWords(typed.slice(0, -2), depth)
 		: [{ wordId: lexicon.findWordId(typed.slice(0, -1)), cost: MISSED_POSSESSIVE_COST }];
-	const startContext = ngramModel.getContext("");
-	const canBePossessive = (wordId: number): boolean =>
-		ngramModel.getMarkerProbability(ngramModel.extendContext(startContext, wordId), MARKERS.possessive) >=
-		MIN_POSSESSIVE_PROBABILITY;
 	return nouns
-		.filter(({ wordId }) => wordId !== NO_WORD && canBePossessive(wordId))
+		.filter(({ wordId }) => wordId !== NO_WORD && canBePossessive(languageData, wordId))
 		.map(({ wordId, cost }) => ({ wordIds: [wordId], cost, isPossessive: true }));
 }
 
-/** Lists the spellings that differ only by a capital or an apostrophe: "london", "dont". */
-function listPunctuatedForms(typed: string): string[] {
-	return [typed, ...[-1, -2].map((index) => `${typed.slice(0, index)}'${typed.slice(index)}`)];
+/** Lists the spellings that differ only by a capital, an accent, a space or an apostrophe: "london", "dont". */
+function listPunctuatedCandidates({ soundIndex }: LanguageData, typed: string): Candidate[] {
+	const key = toSearchKey(typed);
+	return [key, `${key.slice(0, -1)}'${key.slice(-1)}`, `${key.slice(0, -2)}'${key.slice(-2)}`]
+		.map((punctuatedKey) => soundIndex.findWordId(punctuatedKey))
+		.filter((wordId) => wordId !== NO_WORD)
+		.map((wordId) => ({ wordIds: [wordId], cost: MISSED_PUNCTUATION_COST }));
 }
 
 /** Lists what a writer may have meant by the normalised word `typed`, in any spelling variant. */
-export function listCandidates(languageData: LanguageData, typed: string): Candidate[] {
-	const { lexicon, soundIndex } = languageData;
-	const createCandidates = (wordIds: number[], cost: number): Candidate[] =>
-		wordIds.filter((wordId) => wordId !== NO_WORD).map((wordId) => ({ wordIds: [wordId], cost }));
-	const punctuatedIds = listPunctuatedForms(typed).map((word) => lexicon.findWordId(word));
-	const keySlipIds = listKeySlipSources(toSearchKey(typed)).map((key) => soundIndex.findWordId(key));
+export function listCandidates(languageData: LanguageData, typed: string, depth: SearchDepth): Candidate[] {
+	const matches = languageData.soundIndex.findSimilarWords(typed, depth);
 	return [
-		...soundIndex.findSimilarWords(typed).map(({ wordId, cost }) => ({ wordIds: [wordId], cost })),
-		...createCandidates(punctuatedIds, MISSED_PUNCTUATION_COST),
-		...createCandidates(keySlipIds, KEY_SLIP_COST),
-		...listSplitCandidates(lexicon, typed),
-		...listPossessiveCandidates(languageData, typed),
+		...matches.map(({ wordId, cost }) => ({ wordIds: [wordId], cost })),
+		...listPunctuatedCandidates(languageData, typed),
+		...listSplitCandidates(languageData, typed),
+		...listPossessiveCandidates(languageData, typed, depth),
 	];
 }

@@ -7,12 +7,13 @@ import type { WordInContext } from "./spellingMessages";
 /** A word is part of the trigrams of this many later tokens. */
 const FOLLOWING_TOKEN_COUNT = 2;
 
-/** Returns the frequency that a sequence of words would have if they were independent. */
-export function getJointFrequency(lexicon: Lexicon, wordIds: number[]): number {
-	return wordIds.reduce((product, wordId) => product * lexicon.getFrequency(wordId), 1);
+/** Returns the log frequency that a sequence of words would have if they were independent. */
+export function sumLogFrequencies(lexicon: Lexicon, wordIds: number[]): number {
+	return wordIds.reduce((sum, wordId) => sum + lexicon.getLogFrequency(wordId), 0);
 }
 
 function listFollowingTokens(textAfter: string): string[] {
+	if (textAfter.trim() === "") return [];
 	// The placeholder words stand for the scored word and the next one, so that a full stop yields a sentence start.
 	const tokens = tokeniseText(`word${textAfter.split("\n")[0]} Word`);
 	return tokens.slice(2, -1).slice(0, FOLLOWING_TOKEN_COUNT);
@@ -36,13 +37,15 @@ export function createContextScorer(
 		followingIds.push(wordId);
 	}
 
-	const followingFrequency = getJointFrequency(lexicon, followingIds);
+	const followingFrequency = Math.exp(sumLogFrequencies(lexicon, followingIds));
 	return (wordIds) => {
+		const sequence = wordIds.concat(followingIds);
 		let context = startContext;
 		let probability = 1 / followingFrequency;
-		for (const wordId of [...wordIds, ...followingIds]) {
+		for (let index = 0; index < sequence.length; index++) {
+			const wordId = sequence[index] as number;
 			probability *= ngramModel.getProbability(context, wordId);
-			context = ngramModel.extendContext(context, wordId);
+			if (followingMarker || index < sequence.length - 1) context = ngramModel.extendContext(context, wordId);
 		}
 		return Math.log(
 			probability * (followingMarker ? ngramModel.getMarkerProbability(context, followingMarker) : 1),

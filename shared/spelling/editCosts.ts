@@ -1,5 +1,8 @@
 import costTables from "./editCosts.json";
 
+/** The characters that typed text is reduced to. */
+const ALPHABET = "abcdefghijklmnopqrstuvwxyz'";
+
 /** Ends every word and respelling, so that a rule can name a word's end. */
 export const END_MARK = "$";
 
@@ -8,6 +11,9 @@ export const COST_PER_NAT = 10;
 
 /** The cost of adding, omitting or replacing `END_MARK`. It exceeds the cost of any valid alignment. */
 export const FORBIDDEN_COST = 4000;
+
+/** Typed text resembles intended text when the edit between them costs at most this. */
+export const MAX_SIMILAR_COST = 19;
 
 /** A symbol is a character code below this. */
 const SYMBOL_COUNT = 128;
@@ -35,12 +41,13 @@ interface SpanRule {
 	cost: number;
 }
 
-/** The edits whose typed text starts with one letter. */
+/** The edits that type one letter for at most one symbol. */
 interface LetterEdits {
 	insertion: number;
 	/** By intended symbol. */
 	substitutions: number[];
-	spans: SpanRule[];
+	/** The intended symbols that the letter resembles, including itself. */
+	similarSymbols: number[];
 }
 
 /** An `EditCostTable` indexed by symbol, so that a search does no string lookups. */
@@ -51,6 +58,7 @@ export class EditCosts {
 	readonly omittedDouble: number;
 	readonly addedDouble: number;
 	private readonly editsByLetter = new Map<string, LetterEdits>();
+	private readonly spanRulesByStart = new Map<string, SpanRule[]>();
 
 	/** Every cost in `table` is multiplied by `factor`. */
 	constructor(
@@ -61,12 +69,18 @@ export class EditCosts {
 		this.transposition = this.scaleCost(table.transposition);
 		this.omittedDouble = this.scaleCost(table.omittedDouble);
 		this.addedDouble = this.scaleCost(table.addedDouble);
+		for (const letter of ALPHABET + END_MARK) this.editsByLetter.set(letter, this.createLetterEdits(letter));
+		this.indexSpanRules();
 	}
 
+	/** `letter` is in `ALPHABET`, or is `END_MARK`. */
 	getLetterEdits(letter: string): LetterEdits {
-		const edits = this.editsByLetter.get(letter) ?? this.createLetterEdits(letter);
-		this.editsByLetter.set(letter, edits);
-		return edits;
+		return this.editsByLetter.get(letter) as LetterEdits;
+	}
+
+	/** Lists the rules whose typed text is `letter`, or starts with both letters. */
+	listSpanRules(letter: string, nextLetter: string): SpanRule[] {
+		return this.spanRulesByStart.get(letter + nextLetter) ?? this.spanRulesByStart.get(letter) ?? [];
 	}
 
 	private createLetterEdits(letter: string): LetterEdits {
@@ -74,21 +88,26 @@ export class EditCosts {
 		const isEnd = letter === END_MARK;
 		const substitutions = this.listSymbolCosts(letter, isEnd ? FORBIDDEN_COST : substitution);
 		substitutions[letter.charCodeAt(0)] = 0;
-		const spans = Object.keys(rules)
-			.filter((typed) => typed[0] === letter)
-			.flatMap((typed) =>
-				Object.entries(rules[typed] ?? {}).map(([intended, cost]) => ({
-					typed,
-					intended,
-					cost: this.scaleCost(cost),
-				})),
-			)
-			.filter(({ typed, intended }) => intended !== "" && typed.length + intended.length > 2);
-		return {
-			insertion: isEnd ? FORBIDDEN_COST : this.scaleCost(rules[letter]?.[""] ?? gap),
-			substitutions,
-			spans,
-		};
+		const insertion = isEnd ? FORBIDDEN_COST : this.scaleCost(rules[letter]?.[""] ?? gap);
+		const similarSymbols = [letter, ...Object.keys(rules[letter] ?? {})]
+			.filter((intended) => intended.length === 1)
+			.map((intended) => intended.charCodeAt(0))
+			.filter((symbol) => (substitutions[symbol] as number) <= MAX_SIMILAR_COST);
+		return { insertion, substitutions, similarSymbols };
+	}
+
+	private indexSpanRules(): void {
+		// A letter's own rules come first, so that the list of each pair can start from them.
+		const entries = Object.entries(this.table.rules).sort(
+			([first], [second]) => first.length - second.length,
+		);
+		for (const [typed, costs] of entries) {
+			const rules = Object.entries(costs)
+				.filter(([intended]) => intended !== "" && typed.length + intended.length > 2)
+				.map(([intended, cost]) => ({ typed, intended, cost: this.scaleCost(cost) }));
+			const shorterRules = this.listSpanRules(typed.charAt(0), typed.charAt(1));
+			this.spanRulesByStart.set(typed.slice(0, 2), [...shorterRules, ...rules]);
+		}
 	}
 
 	/** Returns the cost of writing `typed` for each intended symbol. */

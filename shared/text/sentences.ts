@@ -1,4 +1,4 @@
-import { hasAlphanumeric, type TextSpan } from "./words";
+import { findSpans, hasAlphanumeric, type TextSpan } from "./words";
 
 const ABBREVIATIONS = new Set(
 	"mr mrs ms mx dr st prof rev capt sgt lt col jr sr mt vs approx dept ltd inc pp vol cf".split(" "),
@@ -34,14 +34,14 @@ interface Sentence extends TextSpan {
 /** Splits text into trimmed sentences. A line break always ends one. Spans without a word are omitted. */
 export function splitSentences(text: string): Sentence[] {
 	const sentences: Sentence[] = [];
-	for (const line of text.matchAll(/[^\n]+/g)) {
-		const tokens = Array.from(line[0].matchAll(/\S+/g));
+	for (const line of findSpans(text, /[^\n]+/g)) {
+		const tokens = findSpans(line.text, /\S+/g);
 		let start: number | null = null;
 		for (const [index, token] of tokens.entries()) {
-			start ??= line.index + token.index;
-			const isTerminated = isSentenceEnd(token[0], index === 0);
+			start ??= line.start + token.start;
+			const isTerminated = isSentenceEnd(token.text, index === 0);
 			if (!isTerminated && index < tokens.length - 1) continue;
-			const end = line.index + token.index + token[0].length;
+			const end = line.start + token.end;
 			sentences.push({ text: text.slice(start, end), start, end, isTerminated });
 			start = null;
 		}

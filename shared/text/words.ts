@@ -12,13 +12,17 @@ const WORD_PATTERN = /\p{L}[\p{L}\p{M}]*(?:['’]\p{L}[\p{L}\p{M}]*)*/gu;
 const ALPHANUMERIC_PATTERN = /[\p{L}\p{N}]/u;
 const COUNTED_WORD_PATTERN = /[\p{L}\p{N}]\S*/gu;
 
+/** `pattern` must be global and must not match "". Unlike `matchAll`, this does not copy the pattern on each call. */
+export function findSpans(text: string, pattern: RegExp): TextSpan[] {
+	const spans: TextSpan[] = [];
+	for (let match = pattern.exec(text); match; match = pattern.exec(text))
+		spans.push({ text: match[0], start: match.index, end: pattern.lastIndex });
+	return spans;
+}
+
 /** Finds the words that prediction and spelling work on: runs of letters with inner apostrophes. */
 export function findWords(text: string): TextSpan[] {
-	return Array.from(text.matchAll(WORD_PATTERN), (match) => ({
-		text: match[0],
-		start: match.index,
-		end: match.index + match[0].length,
-	}));
+	return findSpans(text, WORD_PATTERN);
 }
 
 /** The lookup form of a word: composed, lowercase, with straight apostrophes. */

@@ -2,7 +2,6 @@ import { StyleSheet } from "react-native";
 import { SPACING } from "@/ui/tokens/layout";
 
 export const styles = StyleSheet.create({
-	choices: { gap: 6 },
 	buttons: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
 	button: { flexGrow: 1 },
 });

@@ -10,7 +10,8 @@ import { Button } from "@/ui/atoms/Button";
 import { IconButton } from "@/ui/atoms/IconButton";
 import { Sheet } from "@/ui/molecules/Sheet";
 import { validateUserWord } from "../model/userWordRules";
-import { listWordChoices } from "../model/wordChoices";
+import { listMoreChoices, listWordChoices, type WordChoice } from "../model/wordChoices";
+import { CorrectionList } from "./CorrectionList";
 import { CorrectionRow } from "./CorrectionRow";
 import { styles } from "./CorrectionsSheet.styles";
 
@@ -43,11 +44,27 @@ export function CorrectionsSheet({
 	const { kind, choices } = useMemo(() => listWordChoices(checker, word), [checker, word]);
 	const { remainingCount } = word;
 	const canAdd = allowedTools.isUnrestricted && kind === "corrections" && !validateUserWord(word.text, []);
+	const canListMore = kind !== "confusables" && choices.length > 0;
 
 	function speakChoice(text: string, hint: string | undefined): void {
 		speech.speakNow({ text });
 		if (hint) speech.enqueue({ text: hint });
 		onPreview();
+	}
+
+	function renderChoice({ text, hint }: WordChoice): ReactElement {
+		const hintText =
+			hint && allowedTools.isUnrestricted ? t(`hints.${hint.kind}`, { text: hint.text }) : undefined;
+		return (
+			<CorrectionRow
+				key={text}
+				word={text}
+				hint={hintText}
+				isCurrent={text === word.text}
+				onPress={() => (text === word.text ? onIgnore() : onReplace(text))}
+				onSpeak={allowedTools.speech ? () => speakChoice(text, hintText) : undefined}
+			/>
+		);
 	}
 
 	const buttons = (
@@ -88,22 +105,11 @@ export function CorrectionsSheet({
 			{choices.length > 0 && kind !== "corrections" && (
 				<AppText tone="textSecondary">{t(`corrections.${kind}`)}</AppText>
 			)}
-			<View style={styles.choices}>
-				{choices.map(({ text, hint }) => {
-					const hintText =
-						hint && allowedTools.isUnrestricted ? t(`hints.${hint.kind}`, { text: hint.text }) : undefined;
-					return (
-						<CorrectionRow
-							key={text}
-							word={text}
-							hint={hintText}
-							isCurrent={text === word.text}
-							onPress={() => (text === word.text ? onIgnore() : onReplace(text))}
-							onSpeak={allowedTools.speech ? () => speakChoice(text, hintText) : undefined}
-						/>
-					);
-				})}
-			</View>
+			<CorrectionList
+				choices={choices}
+				listMoreChoices={canListMore ? () => listMoreChoices(checker, word, choices) : undefined}
+				renderChoice={renderChoice}
+			/>
 		</Sheet>
 	);
 }

@@ -57,6 +57,10 @@ function selectWord(text, kind = "misspelling") {
 	return act(async () => pageBridge.send({ type: "spellingWordSelected", word, hadFocus: false }));
 }
 
+function listSpeakerLabels() {
+	return screen.getAllByRole("button", { name: /^Hear / }).map(({ props }) => props.accessibilityLabel);
+}
+
 describe("SpellingSupport", () => {
 	it("accepts My words and the open bar's words", async () => {
 		await renderSpelling();
@@ -68,6 +72,31 @@ describe("SpellingSupport", () => {
 		await selectWord("freind");
 		await userEvent.press(screen.getByRole("button", { name: "Ignore" }));
 		expect(listIssueKeys("Freind untill")).toEqual(["untill"]);
+	});
+
+	it("replaces the corrections with six others on More words", async () => {
+		await renderSpelling();
+		await selectWord("wos");
+		const firstLabels = listSpeakerLabels();
+		await userEvent.press(screen.getByRole("button", { name: "More words" }));
+		expect(listSpeakerLabels().filter((label) => !firstLabels.includes(label))).toHaveLength(6);
+	});
+
+	it("goes back from More words to the first corrections", async () => {
+		await renderSpelling();
+		await selectWord("wos");
+		const firstLabels = listSpeakerLabels();
+		await userEvent.press(screen.getByRole("button", { name: "More words" }));
+		await userEvent.press(screen.getByRole("button", { name: "Back to the first words" }));
+		expect(listSpeakerLabels()).toEqual(firstLabels);
+	});
+
+	it("starts the next word at its first corrections", async () => {
+		await renderSpelling();
+		await selectWord("wos");
+		await userEvent.press(screen.getByRole("button", { name: "More words" }));
+		await selectWord("freind");
+		expect(listSpeakerLabels()[0]).toBe("Hear friend");
 	});
 
 	it("turns checking on again when the page restarts", async () => {

@@ -12,8 +12,8 @@ interface SheetPlacement {
 	maxHeight: number;
 }
 
-/** From the header, one correction and the buttons, up to six corrections. */
-const SHEET_HEIGHT_RANGE = { min: 250, max: 580 };
+/** From the header, one correction and the buttons, up to six corrections and More words. */
+const SHEET_HEIGHT_RANGE = { min: 250, max: 630 };
 
 /** Limits the sheet so that a line of the page stays above it, and has the page scroll the word into that space. */
 export function useSheetPlacement(editor: SpellingEditor, isSheetOpen: boolean): SheetPlacement {

@@ -1,7 +1,7 @@
 import { type Lexicon, NO_WORD } from "@/shared/lexicon/Lexicon";
 import type { LanguageData } from "@/shared/lexicon/languageData";
 import type { SpellingVariant } from "@/shared/settings/settings";
-import { createContextScorer, getJointFrequency } from "@/shared/spelling/contextScore";
+import { createContextScorer, sumLogFrequencies } from "@/shared/spelling/contextScore";
 import type { WordInContext } from "@/shared/spelling/spellingMessages";
 import { normaliseWord } from "@/shared/text/words";
 import confusableSets from "./confusableSets.json";
@@ -37,9 +37,7 @@ export function listConfusableIds(lexicon: Lexicon, word: string, variant: Spell
 
 function getMinMargin(lexicon: Lexicon, wordIds: number[], alternativeId: number): number {
 	if (wordIds.length > 1) return MIN_SPLIT_WORD_MARGIN;
-	const frequencyAdvantage = Math.log(
-		lexicon.getFrequency(alternativeId) / getJointFrequency(lexicon, wordIds),
-	);
+	const frequencyAdvantage = lexicon.getLogFrequency(alternativeId) - sumLogFrequencies(lexicon, wordIds);
 	return MIN_CONFUSED_WORD_MARGIN + FREQUENCY_DISCOUNT * frequencyAdvantage;
 }
 

@@ -45,6 +45,22 @@ function listConfusables({ languageData, variant }: SpellChecker, word: Selected
 	];
 }
 
+function createCorrectionChoice(checker: SpellChecker, text: string): WordChoice {
+	return { text, hint: findMeaning(checker, text) ?? findExample(checker, text) };
+}
+
+/** Lists the corrections that follow `choices`, for a writer who finds none of those right. */
+export function listMoreChoices(
+	checker: SpellChecker,
+	word: SelectedWord,
+	choices: WordChoice[],
+): WordChoice[] {
+	const offeredWords = choices.map(({ text }) => text);
+	return checker
+		.suggestMoreCorrections(word, offeredWords)
+		.map(({ text }) => createCorrectionChoice(checker, text));
+}
+
 /** Decides what the corrections sheet offers for `word`. */
 export function listWordChoices(checker: SpellChecker, word: SelectedWord): WordChoices {
 	const isMisspelled = word.issue?.kind === "misspelling" || (!word.issue && checker.isMisspelled(word.text));
@@ -60,8 +76,6 @@ export function listWordChoices(checker: SpellChecker, word: SelectedWord): Word
 	}
 	return {
 		kind: isMisspelled ? "corrections" : "similarWords",
-		choices: checker
-			.suggestCorrections(word)
-			.map(({ text }) => ({ text, hint: findMeaning(checker, text) ?? findExample(checker, text) })),
+		choices: checker.suggestCorrections(word).map(({ text }) => createCorrectionChoice(checker, text)),
 	};
 }
