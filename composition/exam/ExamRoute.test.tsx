@@ -1,4 +1,4 @@
-import { act, configure, fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { findDocument } from "@/db/repositories/documents";
 import { findExamSession } from "@/db/repositories/examSessions";
 import { worksheets } from "@/db/schema/worksheets";
@@ -15,8 +15,6 @@ const FILE_URL = "content://mail/attachments/7";
 let services;
 let recoveryCode;
 let documentId;
-
-configure({ asyncUtilTimeout: 10_000 });
 
 beforeEach(async () => {
 	services = await createFakeServices({ setKeepAwake: jest.fn() });

@@ -1,4 +1,4 @@
-import { configure, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { screen, userEvent, waitFor } from "@testing-library/react-native";
 import axios from "axios";
 import nodeAxios from "axios/dist/node/axios.cjs";
 import { findVocabBar, listVocabBars } from "@/db/repositories/vocabBars";
@@ -15,7 +15,6 @@ const VOLCANOES_LINK = "penlight://library/vb-volcanoes";
 // React Native's XMLHttpRequest has no native side under Jest.
 axios.defaults.adapter = nodeAxios.getAdapter("http");
 axios.defaults.proxy = false;
-configure({ asyncUtilTimeout: 10_000 });
 
 let library;
 let services;

@@ -1,4 +1,4 @@
-import { act, configure, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { worksheets } from "@/db/schema/worksheets";
 import { AllowedToolsContext } from "@/shared/tools/AllowedToolsContext";
 import { getAllowedTools } from "@/shared/tools/allowedTools";
@@ -12,9 +12,6 @@ const FILE_URL = "content://mail/attachments/7";
 const ACTIVE_EXAM = { state: "active", allowed: {}, allowedBarIds: [] };
 
 let services;
-
-// The first conversion loads its library, which outlasts the default timeout.
-configure({ asyncUtilTimeout: 30_000 });
 
 beforeEach(async () => {
 	services = await createFakeServices();

@@ -1,4 +1,4 @@
-import { act, configure, fireEventAsync, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEventAsync, screen, waitFor } from "@testing-library/react-native";
 import { DocumentScreen } from "@/composition/document/DocumentScreen";
 import { findDocument } from "@/db/repositories/documents";
 import { readDocx } from "@/shared/docx/docx";
@@ -14,9 +14,6 @@ const SAVED_COPY = { sourceUri: SOURCE_URI, sourceFormat: "docx" };
 
 let services;
 let documentId;
-
-// The first conversion loads its library, which outlasts the default timeout.
-configure({ asyncUtilTimeout: 30_000 });
 
 beforeEach(async () => {
 	services = await createFakeServices();

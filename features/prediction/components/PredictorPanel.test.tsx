@@ -31,7 +31,7 @@ async function renderPanel(services, isTargetReady = true) {
 
 async function pressButtons(...names) {
 	for (const name of names)
-		await fireEventAsync.press(await screen.findByRole("button", { name }, { timeout: 10_000 }), {
+		await fireEventAsync.press(await screen.findByRole("button", { name }), {
 			nativeEvent: {},
 		});
 }
@@ -57,7 +57,7 @@ describe("PredictorPanel", () => {
 		"calls scrollTo $expectedCallCount times on a key at offset $offsetY",
 		async ({ offsetY, expectedCallCount }) => {
 			const { caretStore } = await renderPanel(await createFakeServices());
-			await fireEventAsync.scroll(await screen.findByLabelText("Suggestions", {}, { timeout: 10_000 }), {
+			await fireEventAsync.scroll(await screen.findByLabelText("Suggestions"), {
 				nativeEvent: { contentOffset: { x: 0, y: offsetY } },
 			});
 			ScrollView.prototype.scrollTo.mockClear();
@@ -77,7 +77,7 @@ describe("PredictorPanel", () => {
 		const readBytes = jest.fn(fakeAssetReader.readBytes).mockRejectedValueOnce(new Error("Read failed"));
 		await renderPanel(await createFakeServices({ assetReader: { readBytes } }));
 		await pressButtons("Retry");
-		expect(await screen.findByRole("button", { name: "time" }, { timeout: 10_000 })).toBeOnTheScreen();
+		expect(await screen.findByRole("button", { name: "time" })).toBeOnTheScreen();
 	});
 
 	it("moves by taps", async () => {
