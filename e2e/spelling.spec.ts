@@ -73,6 +73,15 @@ test("steps through misspelled, confused and split words from the Document menu"
 	await editor.expectText("There is a dog outside. I don't know Zorblat");
 });
 
+test("shows the next word after the sheet was scrolled", async ({ app, page }) => {
+	await page.setViewportSize({ width: 360, height: 640 });
+	const editor = await writeDocument(app, "The preshur builds untill it bursts.");
+	await app.tapButtons("Menu", "Check spelling, 2 words");
+	await editor.tapSheetButton("More words");
+	await editor.tapSheetButton("Ignore");
+	await expect(editor.sheet.getByRole("heading", { name: "untill" })).toBeInViewport();
+});
+
 test("keeps the last word of a long document visible above its corrections", async ({ app }) => {
 	const text = `${"The rock is so hot that it melts.\n".repeat(300)}It is a volcaino.`;
 	await app.launchApp({ seed: (storage) => seedDocument(storage, { text }) });

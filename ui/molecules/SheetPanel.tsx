@@ -1,4 +1,4 @@
-import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import BottomSheet, { BottomSheetScrollView, type BottomSheetScrollViewMethods } from "@gorhom/bottom-sheet";
 import { type ReactElement, type ReactNode, useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
@@ -66,6 +66,12 @@ export function SheetPanel({
 		if (!isVisible) sheetRef.current?.close();
 	}, [isVisible]);
 
+	const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
+	// The title scrolls with the content, so a new title could otherwise be out of view.
+	useEffect(() => {
+		if (title) scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+	}, [title]);
+
 	return (
 		<View
 			role="dialog"
@@ -95,7 +101,7 @@ export function SheetPanel({
 				onClose={isVisible ? onClose : undefined}
 				style={[styles.sheet, { marginHorizontal: Math.max(0, (width - MAX_SHEET_WIDTH) / 2) }]}
 			>
-				<BottomSheetScrollView keyboardShouldPersistTaps="handled">
+				<BottomSheetScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled">
 					<View style={[styles.content, { paddingBottom: footer ? footerHeight : paddingBottom }]}>
 						<View style={styles.header}>
 							<View style={styles.titles}>
