@@ -18,7 +18,7 @@ const WORD_ID_MASK = (1 << WORD_ID_BITS) - 1;
 const ADDED_CONSONANT_COST = 16;
 /** Shared between the lists of the shorter skeletons. */
 const SHORTER_POSTING_COUNT = 90;
-/** Few words have a lower estimate, so a scan ends once the posting's cost leaves less room than this. */
+/** Few words have a lower estimate, so a scan ends once a posting's cost is within this of the score limit. */
 const USUAL_MIN_ESTIMATE = 25;
 const SCORE_MARGIN = 80;
 

@@ -26,8 +26,8 @@ interface SpellingMatch {
 /** A quick search stops at the near matches when one is likely. A thorough one always searches the tries too. */
 export type SearchDepth = "quick" | "thorough";
 
-/** By typed length. A longer word has fewer rivals and is slower to align. The last count applies beyond the list. */
-const ALIGNED_COUNTS = [22, 22, 22, 20, 17, 15, 13, 11, 10, 9];
+/** By typed length. A longer word has fewer candidates and is slower to align. The last count applies beyond the list. */
+const CANDIDATE_COUNTS = [22, 22, 22, 20, 17, 15, 13, 11, 10, 9];
 const NEAR_MATCH_COUNT = 8;
 const WORD_LIMITS: SearchLimits = { beamSizes: [8, 48, 160], scoreMargin: 60, resultCount: 20 };
 const PREFIX_LIMITS: SearchLimits = { beamSizes: [4, 12, 16], scoreMargin: 30, resultCount: 16 };
@@ -97,7 +97,7 @@ export class SoundIndex {
 	private findNearMatches(key: string, matcher: WordMatcher): SpellingMatch[] {
 		const similarIds = this.skeletonIndex.findCandidates(
 			key,
-			ALIGNED_COUNTS[key.length] ?? (ALIGNED_COUNTS.at(-1) as number),
+			CANDIDATE_COUNTS[key.length] ?? (CANDIDATE_COUNTS.at(-1) as number),
 			createSubsequenceEstimator(this.lexicon, matcher.letterAligner),
 		);
 		const beam = new Beam(NEAR_MATCH_COUNT, FORBIDDEN_COST);

@@ -96,7 +96,7 @@ export class DocumentDraft {
 		if (storedDetails && !shallow(storedDetails, details)) this.detailsStore.setState(storedDetails);
 	}
 
-	/** True for a new document that was stored, but ends with no content, custom title, worksheet or exam. */
+	/** True for a new document that was stored, but ends with no content, media, custom title, worksheet or exam. */
 	isAbandoned(): boolean {
 		const { hasCustomTitle, worksheetId, examSessionId } = this.detailsStore.getState();
 		const isInUse = hasContent(this.body) || hasCustomTitle || worksheetId !== null || examSessionId !== null;

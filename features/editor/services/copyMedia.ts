@@ -1,6 +1,7 @@
 import { findDocumentDetails } from "@/db/repositories/documents";
 import { findPicture, findVoiceNote, insertPicture, insertVoiceNote } from "@/db/repositories/media";
 import type { PlatformServices } from "@/platform/PlatformServices";
+import { copyFileToDirectory } from "@/shared/data/copyFileToDirectory";
 import { getItemDirectory } from "@/shared/data/storagePaths";
 
 /**
@@ -8,27 +9,24 @@ import { getItemDirectory } from "@/shared/data/storagePaths";
  * ID, or null when no document of `profileId` owns the source.
  */
 export async function copyMedia(
-	{ database, fileStore, createId }: Pick<PlatformServices, "database" | "fileStore" | "createId">,
+	services: Pick<PlatformServices, "database" | "fileStore" | "createId">,
 	profileId: string,
 	documentId: string,
 	sourceId: string,
 ): Promise<string | null> {
+	const { database } = services;
 	const picture = findPicture(database, sourceId);
 	const voiceNote = findVoiceNote(database, sourceId);
 	const sourceDocumentId = (picture ?? voiceNote)?.documentId;
 	if (!sourceDocumentId || !findDocumentDetails(database, profileId, sourceDocumentId)) return null;
 
-	const id = createId();
-	async function copyFile(sourcePath: string): Promise<string> {
-		const targetPath = `${getItemDirectory(profileId, documentId)}/${id}.${sourcePath.split(".").at(-1)}`;
-		await fileStore.writeBytes(targetPath, await fileStore.readBytes(sourcePath));
-		return targetPath;
-	}
-
+	const id = services.createId();
+	const directory = getItemDirectory(profileId, documentId);
 	if (picture) {
-		insertPicture(database, { ...picture, id, documentId, imagePath: await copyFile(picture.imagePath) });
+		const imagePath = await copyFileToDirectory(services, picture.imagePath, directory);
+		insertPicture(database, { ...picture, id, documentId, imagePath });
 	} else if (voiceNote) {
-		const audioPath = await copyFile(voiceNote.audioPath);
+		const audioPath = await copyFileToDirectory(services, voiceNote.audioPath, directory);
 		insertVoiceNote(database, { ...voiceNote, id, documentId, ownerId: documentId, audioPath });
 	}
 	return id;

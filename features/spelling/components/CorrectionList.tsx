@@ -20,9 +20,7 @@ export function CorrectionList({
 	renderChoice,
 }: CorrectionListProps): ReactElement {
 	const { t } = useTranslation("spelling");
-	const [secondPage, setSecondPage] = useState<{ firstChoices: WordChoice[]; choices: WordChoice[] }>();
-	// The sheet stays open from one word to the next, so a second page applies only to the choices that it followed.
-	const moreChoices = secondPage?.firstChoices === choices ? secondPage.choices : undefined;
+	const [moreChoices, setMoreChoices] = useState<WordChoice[]>();
 	const isSecondPage = moreChoices !== undefined && moreChoices.length > 0;
 	return (
 		<View style={styles.list}>
@@ -33,9 +31,7 @@ export function CorrectionList({
 					variant="link"
 					icon={isSecondPage ? "arrow-left" : "dots-horizontal"}
 					label={t(isSecondPage ? "corrections.firstWords" : "corrections.moreWords")}
-					onPress={() =>
-						setSecondPage(isSecondPage ? undefined : { firstChoices: choices, choices: listMoreChoices() })
-					}
+					onPress={() => setMoreChoices(isSecondPage ? undefined : listMoreChoices())}
 				/>
 			)}
 		</View>

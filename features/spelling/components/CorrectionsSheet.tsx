@@ -106,6 +106,7 @@ export function CorrectionsSheet({
 				<AppText tone="textSecondary">{t(`corrections.${kind}`)}</AppText>
 			)}
 			<CorrectionList
+				key={word.textBefore + word.text}
 				choices={choices}
 				listMoreChoices={canListMore ? () => listMoreChoices(checker, word, choices) : undefined}
 				renderChoice={renderChoice}

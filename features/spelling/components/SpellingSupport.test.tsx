@@ -82,6 +82,13 @@ describe("SpellingSupport", () => {
 		expect(listSpeakerLabels().filter((label) => !firstLabels.includes(label))).toHaveLength(6);
 	});
 
+	it("says so when More words finds nothing", async () => {
+		await renderSpelling();
+		await selectWord("photosynthasis");
+		await userEvent.press(screen.getByRole("button", { name: "More words" }));
+		expect(screen.getByText(/No other word is close/)).toBeOnTheScreen();
+	});
+
 	it("goes back from More words to the first corrections", async () => {
 		await renderSpelling();
 		await selectWord("wos");

@@ -13,7 +13,7 @@ interface SheetPlacement {
 }
 
 /** From the header, one correction and the buttons, up to six corrections and More words. */
-const SHEET_HEIGHT_RANGE = { min: 250, max: 630 };
+const SHEET_HEIGHT_RANGE = { min: 250, max: 644 };
 
 /** Limits the sheet so that a line of the page stays above it, and has the page scroll the word into that space. */
 export function useSheetPlacement(editor: SpellingEditor, isSheetOpen: boolean): SheetPlacement {
