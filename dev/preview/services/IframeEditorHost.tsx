@@ -11,7 +11,11 @@ const FRAME_STYLE = { position: "absolute", width: "100%", height: "100%", borde
 export function IframeEditorHost({ ref, onMessage }: EditorHostProps): ReactElement {
 	const frameRef = useRef<HTMLIFrameElement>(null);
 	useImperativeHandle(ref, () => ({
-		postMessage: (data) => frameRef.current?.contentWindow?.postMessage(data, "*"),
+		// Dispatches the event directly, as react-native-webview does. Chromium defers a posted message behind later keys.
+		postMessage: (data) =>
+			queueMicrotask(() =>
+				frameRef.current?.contentWindow?.dispatchEvent(new MessageEvent("message", { data })),
+			),
 		requestFocus: () => frameRef.current?.focus(),
 	}));
 	useEffect(() => {
